@@ -1,0 +1,48 @@
+use std::time::Instant;
+
+use actix_web::body::MessageBody;
+use actix_web::dev::{ServiceRequest, ServiceResponse};
+use actix_web::middleware::Next;
+use actix_web::{Error, web};
+use tracing::Instrument;
+use uuid::Uuid;
+
+use super::ApiError;
+use crate::application::AppState;
+
+/// Logs the route pattern rather than the URL, and no header, so that logs hold no personal data.
+pub async fn log_request(
+    request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> Result<ServiceResponse<impl MessageBody>, Error> {
+    let span = tracing::info_span!(
+        "request",
+        id = %Uuid::new_v4(),
+        method = %request.method(),
+        route = request.match_pattern(),
+    );
+    let started_at = Instant::now();
+    let response = next.call(request).instrument(span.clone()).await?;
+
+    let status = response.status().as_u16();
+    let duration_ms = started_at.elapsed().as_millis() as u64;
+    let error = response.response().error();
+    match error.and_then(|error| error.as_error::<ApiError>()?.get_cause()) {
+        Some(cause) => tracing::error!(parent: &span, status, duration_ms, cause, "request failed"),
+        None => tracing::info!(parent: &span, status, duration_ms, "request finished"),
+    }
+    Ok(response)
+}
+
+/// Lets shutdown wait for the requests in progress, and refuses those that arrive after it began.
+pub async fn track_request(
+    state: web::Data<AppState>,
+    request: ServiceRequest,
+    next: Next<impl MessageBody + 'static>,
+) -> Result<ServiceResponse, Error> {
+    let _tracker_token = state.active_requests.token();
+    if state.shutdown.is_cancelled() {
+        return Ok(request.error_response(ApiError::ShuttingDown));
+    }
+    Ok(next.call(request).await?.map_into_boxed_body())
+}
