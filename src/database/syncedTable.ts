@@ -1,0 +1,82 @@
+import type { Sql, SqlParameter } from './Database';
+
+type ColumnType = 'scalar' | 'boolean' | 'json';
+
+/** Where a row came from. A local row is pending until the server has acknowledged it. */
+export type RowOrigin = 'local' | 'server';
+
+export interface SyncedTable<Row> {
+  name: string;
+  /** `clauses` follows `SELECT * FROM <table>`. User input belongs in `parameters`. */
+  selectRows(sql: Sql, clauses?: string, parameters?: SqlParameter[]): Promise<Row[]>;
+  selectRowsById(sql: Sql, ids: readonly string[]): Promise<Row[]>;
+  /** Inserts `rows`, replacing any stored row with the same id. */
+  upsertRows(sql: Sql, rows: readonly Row[], origin: RowOrigin): Promise<void>;
+  deleteRowsById(sql: Sql, ids: readonly string[]): Promise<void>;
+  deleteAllRows(sql: Sql): Promise<void>;
+}
+
+/** Follows a column name to test it against a parameter that holds a JSON array. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
+const UPSERT_BATCH_SIZE = 1000;
+
+function getColumnName(field: string): string {
+  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+function createJsonExpression(column: string, type: ColumnType): string {
+  if (type === 'boolean') return `json(iif(${column}, 'true', 'false'))`;
+  return type === 'json' ? `json(${column})` : column;
+}
+
+/**
+ * Maps the camelCase fields of `Row` to the snake_case columns of table `name`. Rows cross to and
+ * from SQLite as one JSON array, because each native call and each converted value has a cost.
+ */
+export function defineSyncedTable<Row extends { id: string }>(
+  name: string,
+  columnTypes: Record<keyof Row, ColumnType>,
+): SyncedTable<Row> {
+  const columns = Object.entries<ColumnType>(columnTypes).map(([field, type]) => ({
+    field,
+    type,
+    column: getColumnName(field),
+  }));
+  const jsonMembers = columns
+    .map(({ field, column, type }) => `'${field}', ${createJsonExpression(column, type)}`)
+    .join(', ');
+  const upsertStatement = `
+    INSERT OR REPLACE INTO ${name} (${columns.map(({ column }) => column).join(', ')}, is_pending)
+    SELECT ${columns.map(({ field }) => `value ->> '${field}'`).join(', ')}, ? FROM json_each(?)`;
+
+  async function selectRows(
+    sql: Sql,
+    clauses = '',
+    parameters: SqlParameter[] = [],
+  ): Promise<Row[]> {
+    const result = await sql.getFirstAsync<{ json: string }>(
+      `SELECT json_group_array(json_object(${jsonMembers})) AS json
+       FROM (SELECT * FROM ${name} ${clauses})`,
+      parameters,
+    );
+    return JSON.parse(result?.json ?? '[]') as Row[];
+  }
+
+  return {
+    name,
+    selectRows,
+    selectRowsById: (sql, ids) =>
+      selectRows(sql, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]),
+    async upsertRows(sql, rows, origin) {
+      for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
+        const batch = rows.slice(start, start + UPSERT_BATCH_SIZE);
+        await sql.runAsync(upsertStatement, [Number(origin === 'local'), JSON.stringify(batch)]);
+      }
+    },
+    async deleteRowsById(sql, ids) {
+      await sql.runAsync(`DELETE FROM ${name} WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]);
+    },
+    deleteAllRows: (sql) => sql.execAsync(`DELETE FROM ${name}`),
+  };
+}

@@ -1,0 +1,5 @@
+import type { CoverStorage } from './CoverLibrary';
+
+export interface CoverServices {
+  coverStorage: CoverStorage;
+}
