@@ -1,0 +1,53 @@
+import type { Locale } from 'date-fns';
+
+import type { Language } from './languages';
+
+export interface LanguageResources {
+  messages: object;
+  dateLocale: Locale;
+}
+
+/** `require` inside a function, so that start-up evaluates only the language in use. */
+export const LANGUAGE_LOADERS: Record<Language, () => LanguageResources> = {
+  en: () => ({
+    messages: require('./en').default,
+    dateLocale: require('date-fns/locale/en-GB').enGB,
+  }),
+  ar: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/ar').ar }),
+  cs: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/cs').cs }),
+  da: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/da').da }),
+  de: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/de').de }),
+  el: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/el').el }),
+  es: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/es').es }),
+  fi: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/fi').fi }),
+  fr: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/fr').fr }),
+  he: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/he').he }),
+  hi: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/hi').hi }),
+  hu: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/hu').hu }),
+  id: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/id').id }),
+  it: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/it').it }),
+  ja: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/ja').ja }),
+  ko: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/ko').ko }),
+  nb: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/nb').nb }),
+  nl: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/nl').nl }),
+  pl: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/pl').pl }),
+  'pt-BR': () => ({
+    messages: require('./en').default,
+    dateLocale: require('date-fns/locale/pt-BR').ptBR,
+  }),
+  ro: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/ro').ro }),
+  ru: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/ru').ru }),
+  sv: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/sv').sv }),
+  th: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/th').th }),
+  tr: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/tr').tr }),
+  uk: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/uk').uk }),
+  vi: () => ({ messages: require('./en').default, dateLocale: require('date-fns/locale/vi').vi }),
+  'zh-Hans': () => ({
+    messages: require('./en').default,
+    dateLocale: require('date-fns/locale/zh-CN').zhCN,
+  }),
+  'zh-Hant': () => ({
+    messages: require('./en').default,
+    dateLocale: require('date-fns/locale/zh-TW').zhTW,
+  }),
+};

@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+
+import type { VinylRecord } from '@/domain/record';
+
+/** Joins independent facts into one line, leaving out the missing ones. */
+export function joinFacts(facts: readonly (string | number | null | undefined | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** A draft has no title yet, so it goes by its barcode. */
+export function getRecordTitle(record: Pick<VinylRecord, 'title' | 'barcode'>): string {
+  return record.title || (record.barcode ?? '');
+}
+
+/** For example "1974 · LP · 33 rpm". */
+export function describePressing(
+  t: TFunction,
+  { year, format, speed }: Pick<VinylRecord, 'year' | 'format' | 'speed'>,
+): string {
+  return joinFacts([
+    year,
+    t(`record.formats.${format}`),
+    speed !== null && t('record.speedValue', { speed }),
+  ]);
+}
+
+/** For example "Slow Tide by Harbour Lights". */
+export function describeRecord(
+  t: TFunction,
+  record: Pick<VinylRecord, 'artist' | 'title' | 'barcode'>,
+): string {
+  const title = getRecordTitle(record);
+  return record.artist ? t('record.titleByArtist', { title, artist: record.artist }) : title;
+}

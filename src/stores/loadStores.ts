@@ -1,0 +1,50 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createDatabase } from '@/database/Database';
+import { migrateDatabase } from '@/database/migrateDatabase';
+import { loadCollection } from '@/services/collection/Collection';
+import { loadCoverLibrary } from '@/services/covers/CoverLibrary';
+
+import { startCoverCleanup } from './coverCleanup';
+import { loadCrateStores, type CrateStores } from './crateStores';
+import { loadDrawSettingsStore } from './drawSettingsStore';
+import { createDrawStore, type DrawState } from './drawStore';
+import { createFeedbackStore } from './feedbackStore';
+import { loadLookupStores, type LookupStores } from './lookupStores';
+import { startRecordPurge } from './recordPurge';
+import type { BaseContext, StoreContext } from './StoreContext';
+import { loadSyncStores, type SyncStores } from './syncStores';
+import { createTimeStore } from './timeStore';
+import { startWatchCompanion } from './watchCompanion';
+
+export interface Stores extends StoreContext, CrateStores, LookupStores, SyncStores {
+  draw: StoreApi<DrawState>;
+}
+
+/** Opens and migrates the database, creates every store and starts the background work. */
+export async function loadStores(base: BaseContext): Promise<Stores> {
+  const { services, settings, i18n } = base;
+  const database = createDatabase(await services.openDatabase());
+  await migrateDatabase(database);
+
+  const context: StoreContext = {
+    ...base,
+    collection: await loadCollection(database, services),
+    covers: await loadCoverLibrary(services.coverStorage),
+    drawSettings: await loadDrawSettingsStore(services.preferences, settings),
+    feedback: createFeedbackStore(services, settings, i18n),
+    time: createTimeStore(services.clock),
+  };
+  const stores: Stores = {
+    ...context,
+    draw: createDrawStore(context),
+    ...(await loadCrateStores(context)),
+    ...(await loadLookupStores(context)),
+    ...(await loadSyncStores(context)),
+  };
+
+  startRecordPurge(context);
+  startCoverCleanup(context);
+  startWatchCompanion(context);
+  return stores;
+}

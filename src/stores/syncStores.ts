@@ -1,0 +1,7 @@
+import type { StoreContext } from './StoreContext';
+
+export interface SyncStores {}
+
+export async function loadSyncStores(_context: StoreContext): Promise<SyncStores> {
+  return {};
+}

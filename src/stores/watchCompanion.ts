@@ -1,0 +1,3 @@
+import type { StoreContext } from './StoreContext';
+
+export function startWatchCompanion(_context: StoreContext): void {}
