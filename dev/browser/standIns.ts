@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { TextInput } from 'react-native';
+
+import { DATABASE_NAME } from '@/native/platformServices';
+import type { Localization, PlatformServices } from '@/services/Services';
+
+import { getUrlParameter } from '../scenario';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { PreviewTabNavigator } from './PreviewTabNavigator';
+
+const DIRECTION_KEY = 'layoutDirection';
+const MIN_TABLET_SIZE = 600;
+
+export const browserDirection =
+  (globalThis.localStorage?.getItem(DIRECTION_KEY) ?? getUrlParameter('direction')) === 'rtl'
+    ? 'rtl'
+    : 'ltr';
+
+const localization: Localization = {
+  getLanguageTags: () => [...navigator.languages],
+  isRightToLeft: browserDirection === 'rtl',
+  setRightToLeft: (isRightToLeft) =>
+    localStorage.setItem(DIRECTION_KEY, isRightToLeft ? 'rtl' : 'ltr'),
+  reloadApp: async () => window.location.reload(),
+};
+
+/** The Escape key stands in for Android's back button. */
+function interceptEscapeKey(handler: () => void): () => void {
+  function handleKey(event: KeyboardEvent): void {
+    if (event.key === 'Escape') handler();
+  }
+  window.addEventListener('keydown', handleKey);
+  return () => window.removeEventListener('keydown', handleKey);
+}
+
+/** Replaces the device services that the browser lacks. */
+export function createBrowserStandIns(): Partial<PlatformServices> {
+  document.documentElement.dir = browserDirection;
+  return {
+    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    secureStorage: AsyncStorage,
+    playHaptic: () => undefined,
+    screenReader: { announce: () => undefined, focus: (element) => element.focus() },
+    interceptBackButton: interceptEscapeKey,
+    localization,
+    deviceType: Math.min(screen.width, screen.height) >= MIN_TABLET_SIZE ? 'tablet' : 'phone',
+    TabNavigator: PreviewTabNavigator,
+    DatePicker: BrowserDatePicker,
+    SheetTextInput: TextInput,
+  };
+}

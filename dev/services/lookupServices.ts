@@ -1,0 +1,5 @@
+import type { LookupServices } from '@/services/lookup/LookupServices';
+
+export function createDevLookupServices(): LookupServices {
+  return {};
+}

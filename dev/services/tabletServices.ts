@@ -1,0 +1,5 @@
+import type { TabletServices } from '@/services/tablet/TabletServices';
+
+export function createDevTabletServices(): TabletServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WatchServices } from '@/services/watch/WatchServices';
+
+export function createDevWatchServices(): WatchServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileServices } from '@/services/files/FileServices';
+
+export function createTestFileServices(): FileServices {
+  return {};
+}

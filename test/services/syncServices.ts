@@ -1,0 +1,5 @@
+import type { SyncServices } from '@/services/sync/SyncServices';
+
+export function createTestSyncServices(): SyncServices {
+  return {};
+}

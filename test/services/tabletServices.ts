@@ -1,0 +1,5 @@
+import type { TabletServices } from '@/services/tablet/TabletServices';
+
+export function createTestTabletServices(): TabletServices {
+  return {};
+}

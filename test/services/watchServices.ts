@@ -1,0 +1,5 @@
+import type { WatchServices } from '@/services/watch/WatchServices';
+
+export function createTestWatchServices(): WatchServices {
+  return {};
+}
