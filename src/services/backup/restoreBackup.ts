@@ -1,0 +1,57 @@
+import type { Sql } from '@/database/Database';
+import { drawsTable } from '@/database/draws';
+import { duplicateGroupsTable } from '@/database/duplicateGroups';
+import { recordsTable } from '@/database/records';
+import type { CollectionSnapshot } from '@/domain/collection';
+
+import type { Backup, BackupContext, BackupRows } from './Backup';
+import { deleteRollbackFiles, writeRollbackFile } from './rollbackFiles';
+import { selectBackupContent } from './writeBackup';
+
+export type BackupRowWriter = (
+  sql: Sql,
+  rows: BackupRows,
+  snapshot: CollectionSnapshot,
+) => Promise<void>;
+
+/** Replaces every stored row and keeps the timestamps of `rows`. */
+async function replaceRows(sql: Sql, rows: BackupRows): Promise<void> {
+  await recordsTable.deleteAllRows(sql);
+  await drawsTable.deleteAllRows(sql);
+  await duplicateGroupsTable.deleteAllRows(sql);
+  await recordsTable.upsertRows(sql, rows.records, 'local');
+  await drawsTable.upsertRows(sql, rows.draws, 'local');
+  await duplicateGroupsTable.upsertRows(sql, rows.duplicateGroups, 'local');
+}
+
+/** A clean-up that fails leaves a spare file, and must not change the outcome of the restore. */
+function ignoreCleanupError(): void {}
+
+/**
+ * Saves the current data as a rollback file and writes the rows of `backup`, in one commit. Covers
+ * are stored first: after a failure no record names them, and the next start removes them.
+ */
+export async function restoreBackup(
+  context: BackupContext,
+  backup: Backup,
+  writeRows: BackupRowWriter = replaceRows,
+): Promise<void> {
+  const { collection, covers, services } = context;
+  for (const cover of backup.covers) await covers.writeCover(await cover.readBytes());
+
+  let rollbackName: string | undefined;
+  try {
+    await collection.commit(async (sql, snapshot) => {
+      if (snapshot.recordsById.size > 0) {
+        rollbackName = await writeRollbackFile(context, await selectBackupContent(sql, snapshot));
+      }
+      await writeRows(sql, backup, snapshot);
+      return { result: undefined, change: 'everything' };
+    });
+  } catch (error) {
+    if (rollbackName)
+      await services.privateFiles.deleteFile(rollbackName).catch(ignoreCleanupError);
+    throw error;
+  }
+  if (rollbackName) await deleteRollbackFiles(services, rollbackName).catch(ignoreCleanupError);
+}
