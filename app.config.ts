@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { permissions } from './src/i18n/en/core.json';
+
 const APPLICATION_ID = 'app.sleevepick';
 const INK = '#090B12';
 const PAPER = '#F3F5FA';
@@ -24,7 +26,23 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissions.camera,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissions.camera,
+        photosPermission: permissions.photos,
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {
