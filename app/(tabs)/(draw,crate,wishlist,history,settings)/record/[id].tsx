@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '@/components/application/ErrorScreens';
+export { RecordScreen as default } from '@/components/record/RecordScreen';

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CoverImage } from '@/components/ui/CoverImage';
+import { CoverWithDisc } from '@/components/ui/CoverWithDisc';
+import type { VinylRecord } from '@/domain/record';
+import { radius } from '@/theme/layout';
+import { createThemedStyles } from '@/theme/useTheme';
+
+interface RecordCoverProps {
+  record: VinylRecord;
+  size: number;
+  hasDisc: boolean;
+}
+
+export function RecordCover({ record, size, hasDisc }: RecordCoverProps): ReactElement {
+  const styles = useStyles();
+  const cover = <CoverImage record={record} size={size} />;
+  return (
+    <View style={styles.centered}>
+      {hasDisc ? (
+        <CoverWithDisc size={size}>{cover}</CoverWithDisc>
+      ) : (
+        <View style={styles.shadow}>{cover}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  centered: { alignSelf: 'center' },
+  shadow: { borderRadius: radius.cover, boxShadow: `0 10px 28px ${colors.shadow}` },
+}));
