@@ -8,7 +8,7 @@ import { drawRecord, undoDraw } from '@/services/collection/drawActions';
 import type { StoreContext } from './StoreContext';
 
 export interface DrawState {
-  /** Why the last draw or undo had no effect. The next one clears it. */
+  /** Why the last draw or undo had no effect. The next one, or a change of filters, clears it. */
   failure: 'drawFailed' | 'undoFailed' | 'nothingToUndo' | null;
   draw: () => Promise<void>;
   undo: () => Promise<void>;
@@ -22,6 +22,8 @@ export function createDrawStore(context: StoreContext): StoreApi<DrawState> {
   const { playHaptic, announce } = context.feedback.getState();
 
   return createStore<DrawState>((set) => {
+    drawSettings.subscribe(() => set({ failure: null }));
+
     function reportFailure(failure: NonNullable<DrawState['failure']>): void {
       set({ failure });
       playHaptic('error');

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { CoverImage } from '@/components/ui/CoverImage';
 import { CoverWithDisc } from '@/components/ui/CoverWithDisc';
@@ -26,9 +27,15 @@ export function PickCover({ record, size, canUndo }: PickCoverProps): ReactEleme
   const { undo } = useStores().draw.getState();
   const drawId = useCollection((snapshot) => snapshot.currentDraw?.id ?? '');
   const discStyle = useDiscMotion(drawId, size);
+  const swipeDistance = useSharedValue(0);
+
+  function openRecord(): void {
+    // The cover moves with the pointer, so the end of a swipe can also arrive as a press.
+    if (swipeDistance.get() < 1) router.push(`/record/${record.id}`);
+  }
 
   return (
-    <SwipeToUndo canUndo={canUndo} onUndo={() => void undo()}>
+    <SwipeToUndo distance={swipeDistance} canUndo={canUndo} onUndo={() => void undo()}>
       <Touchable
         aria-label={describeRecord(t, record)}
         accessibilityHint={t('draw.openHint')}
@@ -36,7 +43,7 @@ export function PickCover({ record, size, canUndo }: PickCoverProps): ReactEleme
         onAccessibilityAction={(event) => {
           if (event.nativeEvent.actionName === 'undo') void undo();
         }}
-        onPress={() => router.push(`/record/${record.id}`)}
+        onPress={openRecord}
       >
         <CoverWithDisc size={size} discStyle={discStyle}>
           <CrossFade

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withSpring, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Badge } from '@/components/ui/Badge';
@@ -14,15 +14,21 @@ const UNDO_DISTANCE = 72;
 const BLOCKED_DRAG_RATIO = 0.5;
 
 interface SwipeToUndoProps {
+  /** Receives how far the finger has moved down. */
+  distance: SharedValue<number>;
   canUndo: boolean;
   /** Also called when `canUndo` is false, so that the refusal is reported. */
   onUndo: () => void;
   children: ReactNode;
 }
 
-export function SwipeToUndo({ canUndo, onUndo, children }: SwipeToUndoProps): ReactElement {
+export function SwipeToUndo({
+  distance,
+  canUndo,
+  onUndo,
+  children,
+}: SwipeToUndoProps): ReactElement {
   const { t } = useTranslation();
-  const distance = useSharedValue(0);
 
   const gesture = usePanGesture({
     testID: 'swipe-to-undo',
