@@ -2,34 +2,71 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileServices, OutgoingFile } from '@/services/files/FileServices';
+import type {
+  FileServices,
+  OutgoingFile,
+  PickedFile,
+  PrivateFiles,
+} from '@/services/files/FileServices';
 
-const SHARE_DIRECTORY_NAME = 'shared';
+import { hashBytes } from './hashBytes';
 
-async function readRange(
-  file: File,
-  offset: number,
-  length: number,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const handle = file.open(FileMode.ReadOnly);
+function createFileReader(file: File, name: string): PickedFile {
+  const { size } = file;
+  return {
+    name,
+    size,
+    async readBytes(offset = 0, length = size) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return await handle.readBytes(Math.max(0, Math.min(length, size - offset)));
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+/** Deletes the part that was written when `chunks` or the disk fails. */
+async function writeChunks(file: File, chunks: OutgoingFile['chunks']): Promise<void> {
+  file.create({ intermediates: true, overwrite: true });
   try {
-    handle.offset = offset;
-    return await handle.readBytes(Math.max(0, Math.min(length, file.size - offset)));
-  } finally {
-    handle.close();
+    for await (const chunk of chunks) await file.write(chunk, { append: true });
+  } catch (error) {
+    file.delete();
+    throw error;
   }
 }
 
 async function shareFile({ name, mimeType, chunks }: OutgoingFile): Promise<void> {
   // The receiving app can read a file after the sheet has closed, so only the next share deletes it.
-  const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
+  const directory = new Directory(Paths.cache, 'shared');
   if (directory.exists) directory.delete();
-  directory.create();
 
   const file = new File(directory, name);
-  file.create();
-  for await (const chunk of chunks) await file.write(chunk, { append: true });
+  await writeChunks(file, chunks);
   await shareAsync(file.uri, { mimeType });
+}
+
+function createPrivateFiles(): PrivateFiles {
+  const directory = new Directory(Paths.document, 'private');
+  return {
+    listFiles: async () =>
+      (directory.exists ? directory.list() : [])
+        .filter((entry) => entry instanceof File)
+        .map((file) => createFileReader(file, file.name)),
+    async writeFile(name, chunks) {
+      const temporaryFile = new File(Paths.cache, 'partial', name);
+      await writeChunks(temporaryFile, chunks);
+      directory.create({ idempotent: true });
+      await temporaryFile.move(new File(directory, name), { overwrite: true });
+    },
+    async deleteFile(name) {
+      const file = new File(directory, name);
+      if (file.exists) file.delete();
+    },
+  };
 }
 
 export function createNativeFileServices(): FileServices {
@@ -42,14 +79,11 @@ export function createNativeFileServices(): FileServices {
       if (!asset) return null;
 
       if (previousCopy?.exists) previousCopy.delete();
-      const copy = new File(asset.uri);
-      previousCopy = copy;
-      return {
-        name: asset.name,
-        size: copy.size,
-        readBytes: (offset = 0, length = copy.size) => readRange(copy, offset, length),
-      };
+      previousCopy = new File(asset.uri);
+      return createFileReader(previousCopy, asset.name);
     },
     shareFile,
+    privateFiles: createPrivateFiles(),
+    hashBytes,
   };
 }

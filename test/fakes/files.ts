@@ -1,4 +1,9 @@
-import type { FileChunk, OutgoingFile, PickedFile } from '@/services/files/FileServices';
+import type {
+  FileChunk,
+  OutgoingFile,
+  PickedFile,
+  PrivateFiles,
+} from '@/services/files/FileServices';
 
 function encodeChunk(chunk: FileChunk) {
   return typeof chunk === 'string' ? Buffer.from(chunk) : chunk;
@@ -19,4 +24,16 @@ export async function writeOutgoingFile({ name, mimeType, chunks }: OutgoingFile
   for await (const chunk of chunks) parts.push(encodeChunk(chunk));
   const buffer = Buffer.concat(parts);
   return { name, mimeType, bytes: new Uint8Array(buffer), text: buffer.toString() };
+}
+
+export function createFakePrivateFiles(): PrivateFiles {
+  const files = new Map<string, PickedFile>();
+  return {
+    listFiles: async () => [...files.values()],
+    async writeFile(name, chunks) {
+      const { bytes } = await writeOutgoingFile({ name, mimeType: '', chunks });
+      files.set(name, createPickedFile(name, bytes));
+    },
+    deleteFile: async (name) => void files.delete(name),
+  };
 }

@@ -1,6 +1,8 @@
+import { createHash } from 'node:crypto';
+
 import type { FileServices, OutgoingFile, PickedFile } from '@/services/files/FileServices';
 
-import { writeOutgoingFile } from '../fakes/files';
+import { createFakePrivateFiles, writeOutgoingFile } from '../fakes/files';
 
 /** The picker is cancelled unless a test calls `pickFile.mockResolvedValue(createPickedFile(…))`. */
 export function createTestFileServices() {
@@ -10,6 +12,8 @@ export function createTestFileServices() {
     shareFile: jest.fn(async (file: OutgoingFile) => {
       sharedFiles.push(await writeOutgoingFile(file));
     }),
+    privateFiles: createFakePrivateFiles(),
+    hashBytes: async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex'),
   } satisfies FileServices;
   return { ...services, sharedFiles };
 }
