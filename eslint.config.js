@@ -61,6 +61,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx,mts}'],
+    plugins: { '@typescript-eslint': typescript.plugin },
     ignores: TEST_FILES,
     languageOptions: {
       parser: typescript.parser,

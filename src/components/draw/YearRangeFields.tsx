@@ -12,7 +12,9 @@ import { useDrawFilters } from './useDrawPool';
 
 const YEAR_LENGTH = 4;
 
-type Field = 'from' | 'to';
+const FIELDS = ['from', 'to'] as const;
+
+type Field = (typeof FIELDS)[number];
 
 /** Applies the range as soon as it is valid. A year still being typed is not yet an error. */
 export function YearRangeFields(): ReactElement {
@@ -42,7 +44,7 @@ export function YearRangeFields(): ReactElement {
 
   return (
     <View style={styles.fields}>
-      {(['from', 'to'] as const).map((field) => (
+      {FIELDS.map((field) => (
         <TextField
           key={field}
           label={t(`filters.${field}`)}
