@@ -42,3 +42,17 @@ export function normalizeBarcode(input: string): string | null {
   if (upcA !== null) return `0${upcA}`;
   return hasValidCheckDigit(digits) ? digits : null;
 }
+
+/** Returns the items that have `barcode` in any of its forms. */
+export function filterByBarcode<Item extends { barcode: string | null }>(
+  items: readonly Item[],
+  barcode: string,
+): Item[] {
+  const key = normalizeBarcode(barcode);
+  // Every form ends in the same check digit, which rules out most items without parsing them.
+  const checkDigit = key?.at(-1);
+  if (checkDigit === undefined) return [];
+  return items.filter(
+    (item) => item.barcode?.endsWith(checkDigit) && normalizeBarcode(item.barcode) === key,
+  );
+}
