@@ -28,7 +28,7 @@ export const MIGRATIONS: readonly string[] = [
     is_pending INTEGER NOT NULL,
     rejection_reason TEXT
   ) STRICT;
-  CREATE INDEX records_pending ON records (id) WHERE is_pending = 1;
+  CREATE INDEX records_pending ON records (rejection_reason) WHERE is_pending = 1;
 
   -- No foreign key: sync can deliver a draw before its record, and a draw outlives a purge.
   CREATE TABLE draws (
@@ -46,7 +46,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX draws_by_sequence ON draws (sequence, id);
   CREATE INDEX draws_by_time ON draws (drawn_at, sequence, id);
   CREATE INDEX draws_by_record ON draws (record_id, undone, drawn_at);
-  CREATE INDEX draws_pending ON draws (id) WHERE is_pending = 1;
+  CREATE INDEX draws_pending ON draws (rejection_reason) WHERE is_pending = 1;
 
   CREATE TABLE duplicate_groups (
     id TEXT PRIMARY KEY NOT NULL,
