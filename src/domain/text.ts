@@ -18,28 +18,36 @@ const PLAIN_SPELLINGS: Record<string, string> = {
 };
 const PLAIN_SPELLING_PATTERN = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g');
 
-// Latin, Greek and Cyrillic accents only: in Thai or Devanagari a combining mark is a vowel.
-const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+/** The decomposed й, ў and ї, which are letters of their own and not accented ones. */
+const CYRILLIC_LETTER_PATTERN = /[иу]\u0306|і\u0308/g;
+// Accents, Hebrew points and Arabic vowel signs. In Thai or Devanagari a mark is not optional.
+const ACCENT_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f]/g;
 const NON_ASCII_PATTERN = /[^ -~]/;
-const LEADING_ARTICLE_PATTERN = /^(?:the|a) /;
+/** Opening punctuation and an article, where more text follows them. */
+const IGNORED_PREFIX_PATTERN = /^["'([.¡¿«„「『]*(?:(?:the|a) ["'([]*)?(?=[^"'([. ])/;
 
 function removeAccents(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
+    .replace(CYRILLIC_LETTER_PATTERN, (letter) => letter.normalize('NFC'))
     .replace(ACCENT_PATTERN, '')
     .replace(PLAIN_SPELLING_PATTERN, (character) => PLAIN_SPELLINGS[character] ?? character)
     .replace(/\s/g, ' ');
 }
 
+export function isAscii(text: string): boolean {
+  return !NON_ASCII_PATTERN.test(text);
+}
+
 /** Lower-cases `text`, removes its accents and collapses its white space. */
 export function foldText(text: string): string {
   // `normalize` calls into the platform on Hermes, which costs more than the rest together.
-  const folded = NON_ASCII_PATTERN.test(text) ? removeAccents(text) : text.toLowerCase();
+  const folded = isAscii(text) ? text.toLowerCase() : removeAccents(text);
   return (folded.includes('  ') ? folded.replace(/ +/g, ' ') : folded).trim();
 }
 
-/** Returns the text by which `name` sorts: folded, without a leading "The" or "A". */
+/** Returns the text by which `name` sorts: folded, without a leading "The", "A" or quote. */
 export function createSortKey(name: string): string {
-  return foldText(name).replace(LEADING_ARTICLE_PATTERN, '');
+  return foldText(name).replace(IGNORED_PREFIX_PATTERN, '');
 }
