@@ -1,5 +1,7 @@
 import type { TabletServices } from '@/services/tablet/TabletServices';
 
+import { NativeFileDropView } from './NativeFileDropView';
+
 export function createNativeTabletServices(): TabletServices {
-  return {};
+  return { FileDropView: NativeFileDropView };
 }

@@ -1,5 +1,6 @@
-import type { TabletServices } from '@/services/tablet/TabletServices';
+import type { FileDropViewProps } from '@/services/tablet/TabletServices';
 
-export function createTestTabletServices(): TabletServices {
-  return {};
+/** A test drops items by calling the `onDrop` prop of the view's last render. */
+export function createTestTabletServices() {
+  return { FileDropView: jest.fn(({ children }: FileDropViewProps) => children) };
 }

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '@/components/application/ErrorScreens';
+export { CrateScreen as default } from '@/components/crate/CrateScreen';

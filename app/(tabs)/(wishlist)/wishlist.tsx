@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '@/components/application/ErrorScreens';
+export { WishlistScreen as default } from '@/components/wishlist/WishlistScreen';
