@@ -26,6 +26,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    './plugins/withoutScannerMetrics',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-camera',
