@@ -5,6 +5,7 @@ import { migrateDatabase } from '@/database/migrateDatabase';
 import { loadCollection } from '@/services/collection/Collection';
 import { loadCoverLibrary } from '@/services/covers/CoverLibrary';
 
+import { createBackupStore, type BackupState } from './backupStore';
 import { startCoverCleanup } from './coverCleanup';
 import { loadCrateStores, type CrateStores } from './crateStores';
 import { loadDrawSettingsStore } from './drawSettingsStore';
@@ -19,6 +20,7 @@ import { startWatchCompanion } from './watchCompanion';
 
 export interface Stores extends StoreContext, CrateStores, LookupStores, SyncStores {
   draw: StoreApi<DrawState>;
+  backup: StoreApi<BackupState>;
 }
 
 /** Opens and migrates the database, creates every store and starts the background work. */
@@ -35,12 +37,14 @@ export async function loadStores(base: BaseContext): Promise<Stores> {
     feedback: createFeedbackStore(services, settings, i18n),
     time: createTimeStore(services.clock),
   };
+  const syncStores = await loadSyncStores(context);
   const stores: Stores = {
     ...context,
     draw: createDrawStore(context),
     ...(await loadCrateStores(context)),
     ...(await loadLookupStores(context)),
-    ...(await loadSyncStores(context)),
+    ...syncStores,
+    backup: createBackupStore({ ...context, ...syncStores }),
   };
 
   startRecordPurge(context);
