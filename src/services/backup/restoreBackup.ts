@@ -2,9 +2,11 @@ import type { Sql } from '@/database/Database';
 import { drawsTable } from '@/database/draws';
 import { duplicateGroupsTable } from '@/database/duplicateGroups';
 import { recordsTable } from '@/database/records';
+import { selectSyncState, updateSyncState } from '@/database/syncState';
 import type { CollectionSnapshot } from '@/domain/collection';
 
 import type { Backup, BackupContext, BackupRows } from './Backup';
+import { readIntactCover } from './readIntactCover';
 import { deleteRollbackFiles, writeRollbackFile } from './rollbackFiles';
 import { selectBackupContent } from './writeBackup';
 
@@ -22,6 +24,8 @@ async function replaceRows(sql: Sql, rows: BackupRows): Promise<void> {
   await recordsTable.upsertRows(sql, rows.records, 'local');
   await drawsTable.upsertRows(sql, rows.draws, 'local');
   await duplicateGroupsTable.upsertRows(sql, rows.duplicateGroups, 'local');
+  // The pull cursor described the replaced rows.
+  await updateSyncState(sql, { ...(await selectSyncState(sql)), lastPulledAt: null });
 }
 
 /** A clean-up that fails leaves a spare file, and must not change the outcome of the restore. */
@@ -37,7 +41,11 @@ export async function restoreBackup(
   writeRows: BackupRowWriter = replaceRows,
 ): Promise<void> {
   const { collection, covers, services } = context;
-  for (const cover of backup.covers) await covers.writeCover(await cover.readBytes());
+  for (const cover of backup.covers) {
+    // Rewriting a cover that is in use could truncate it when the storage is full.
+    if (await readIntactCover(context, cover.hash)) continue;
+    await covers.writeCover(await cover.readBytes());
+  }
 
   let rollbackName: string | undefined;
   try {

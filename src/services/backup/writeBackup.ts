@@ -11,6 +11,7 @@ import { BACKUP_VERSION, type BackupContext } from './Backup';
 import { assertBackupRecordCount, assertBackupSize } from './backupLimits';
 import type { EncodedCover } from './backupSchema';
 import { getCoverHashes } from './backupSummary';
+import { readIntactCover } from './readIntactCover';
 
 const ROWS_PER_CHUNK = 1000;
 
@@ -41,15 +42,15 @@ function* serializeTable(name: string, rows: readonly object[]): Generator<strin
 
 /** Each cover has a line of its own, so that `readBackup` can decode them one at a time. */
 async function* serializeCovers(
-  { covers, services }: BackupContext,
+  context: BackupContext,
   snapshot: CollectionSnapshot,
 ): AsyncGenerator<string> {
   yield '"covers":[';
   let separator = '\n';
-  for (const hash of getCoverHashes(snapshot, covers.store.getState().hashes)) {
-    const bytes = await covers.readCover(hash);
+  for (const hash of getCoverHashes(snapshot, context.covers.store.getState().hashes)) {
+    const bytes = await readIntactCover(context, hash);
     // One damaged image must not make the whole backup fail validation.
-    if ((await services.hashBytes(bytes)) !== hash) continue;
+    if (!bytes) continue;
     const cover: EncodedCover = { hash, base64: fromByteArray(bytes) };
     yield `${separator}${JSON.stringify(cover)}`;
     separator = ',\n';
