@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '@/components/application/ErrorScreens';
+export { HistoryScreen as default } from '@/components/history/HistoryScreen';

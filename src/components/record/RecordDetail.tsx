@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/ui/BackButton';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { findRecord } from '@/domain/collection';
@@ -12,6 +10,7 @@ import { isDeletionExpired } from '@/domain/deletion';
 import { useCollection, useNow } from '@/stores/hooks';
 import { SCREEN_MARGIN, space } from '@/theme/layout';
 
+import { GoToCrateButton } from './GoToCrateButton';
 import { RecordContent } from './RecordContent';
 
 interface RecordDetailProps {
@@ -36,9 +35,7 @@ export function RecordDetail({ recordId, isPane = false }: RecordDetailProps): R
         title={t('detail.notFoundTitle')}
         message={t('detail.notFoundBody')}
       >
-        {!isPane && (
-          <Button label={t('detail.goToCrate')} onPress={() => router.dismissTo('/crate')} />
-        )}
+        {!isPane && <GoToCrateButton />}
       </EmptyState>
     </Screen>
   );

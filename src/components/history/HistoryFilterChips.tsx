@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFeedback, useFormats, useNow } from '@/stores/hooks';
+import { SCREEN_MARGIN, space } from '@/theme/layout';
+
+import { DateRangeFields } from './DateRangeFields';
+import { getFilterRange, RECENT_DAY_COUNT, type HistoryFilter } from './historyFilter';
+
+interface HistoryFilterChipsProps {
+  filter: HistoryFilter;
+  onChange: (filter: HistoryFilter) => void;
+}
+
+export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormats();
+  const { playHaptic } = useFeedback();
+  const now = useNow();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const customRange = typeof filter === 'object' ? filter : null;
+
+  function selectFilter(selected: HistoryFilter): void {
+    playHaptic('selection');
+    setIsSheetOpen(false);
+    onChange(selected);
+  }
+
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('history.dates')} style={styles.chips}>
+        <ChipGroup>
+          <Chip
+            role="radio"
+            label={t('history.allTime')}
+            isSelected={filter === 'allTime'}
+            onPress={() => selectFilter('allTime')}
+          />
+          <Chip
+            role="radio"
+            label={t('history.recentDays', { count: RECENT_DAY_COUNT })}
+            isSelected={filter === 'recent'}
+            onPress={() => selectFilter('recent')}
+          />
+          <Chip
+            role="radio"
+            label={
+              customRange
+                ? t('history.dateRange', {
+                    from: formatDate(customRange.start, 'date'),
+                    to: formatDate(customRange.end, 'date'),
+                  })
+                : t('history.chooseDates')
+            }
+            isSelected={customRange !== null}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </ChipGroup>
+      </View>
+      <Sheet
+        isOpen={isSheetOpen}
+        title={t('history.chooseDates')}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <DateRangeFields
+          initialRange={customRange ?? getFilterRange('recent', now)}
+          onSubmit={selectFilter}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: space.sm },
+});
