@@ -10,7 +10,7 @@ export function normalizeName(name: string): string {
   return folded.replace(ARTICLE_PATTERN, '').trim() || folded;
 }
 
-export function getBarcodeKey({ barcode }: VinylRecord): string | null {
+function getBarcodeKey({ barcode }: VinylRecord): string | null {
   return barcode === null ? null : normalizeBarcode(barcode);
 }
 
@@ -25,7 +25,14 @@ export function getDuplicateKeys(record: VinylRecord): string[] {
   return [getBarcodeKey(record), getNameKey(record)].filter((key) => key !== null);
 }
 
-export function hasCommonBarcode(records: readonly VinylRecord[]): boolean {
-  const keys = new Set(records.map(getBarcodeKey));
-  return keys.size === 1 && !keys.has(null);
+export type MatchReason = 'barcode' | 'name' | 'mixed';
+
+/** Returns the key that all `records` share. `mixed` means that they match only in pairs. */
+export function getMatchReason(records: readonly VinylRecord[]): MatchReason {
+  function isKeyShared(getKey: (record: VinylRecord) => string | null): boolean {
+    const keys = new Set(records.map(getKey));
+    return keys.size === 1 && !keys.has(null);
+  }
+  if (isKeyShared(getBarcodeKey)) return 'barcode';
+  return isKeyShared(getNameKey) ? 'name' : 'mixed';
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { CoverStorage } from '@/services/covers/CoverLibrary';
@@ -5,6 +6,7 @@ import type { CoverStorage } from '@/services/covers/CoverLibrary';
 import { hashBytes } from './hashBytes';
 
 const EXTENSION = '.jpg';
+const TEMPORARY_EXTENSION = '.tmp';
 
 export function createNativeCoverStorage(): CoverStorage {
   const directory = new Directory(Paths.document, 'covers');
@@ -13,8 +15,10 @@ export function createNativeCoverStorage(): CoverStorage {
   return {
     async listHashes() {
       directory.create({ idempotent: true });
-      return directory
-        .list()
+      const entries = directory.list();
+      // This runs at start-up, so a temporary file is left from a write that was interrupted.
+      for (const entry of entries) if (entry.name.endsWith(TEMPORARY_EXTENSION)) entry.delete();
+      return entries
         .filter(({ name }) => name.endsWith(EXTENSION))
         .map(({ name }) => name.slice(0, -EXTENSION.length));
     },
@@ -22,11 +26,17 @@ export function createNativeCoverStorage(): CoverStorage {
     readCover: (hash) => getFile(hash).bytes(),
     async writeCover(bytes) {
       const hash = await hashBytes(bytes);
-      await getFile(hash).write(bytes);
+      const file = getFile(hash);
+      // `write` is not atomic, and a truncated file under the hash would pass for the whole cover.
+      const temporaryFile = new File(directory, `${randomUUID()}${TEMPORARY_EXTENSION}`);
+      await temporaryFile.write(bytes);
+      if (file.exists) temporaryFile.delete();
+      else temporaryFile.moveSync(file);
       return hash;
     },
     async deleteCover(hash) {
-      getFile(hash).delete();
+      const file = getFile(hash);
+      if (file.exists) file.delete();
     },
   };
 }
