@@ -5,7 +5,6 @@ import {
   useCompetingGestures,
   usePanGesture,
   type PanGestureActiveEvent,
-  type PanGestureConfig,
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
@@ -48,35 +47,36 @@ export function DraggableRecord({
     endDrag();
   }
 
-  function createCallbacks(isHold: boolean): PanGestureConfig {
-    return {
-      onActivate: (event: PanGestureActiveEvent) => {
-        'worklet';
-        pointer.set({ x: event.absoluteX, y: event.absoluteY });
-        scheduleOnRN(liftRecord);
-      },
-      onUpdate: (event: PanGestureActiveEvent) => {
-        'worklet';
-        pointer.set({ x: event.absoluteX, y: event.absoluteY });
-        scheduleOnRN(moveDrag, event.absoluteX, event.absoluteY);
-      },
-      onDeactivate: (event) => {
-        'worklet';
-        const isInPlace = Math.hypot(event.translationX, event.translationY) < MOVE_THRESHOLD;
-        scheduleOnRN(releaseRecord, event.canceled, isHold && isInPlace);
-      },
-    };
-  }
+  const handleActivate = ({ absoluteX: x, absoluteY: y }: PanGestureActiveEvent): void => {
+    'worklet';
+    pointer.set({ x, y });
+    scheduleOnRN(liftRecord);
+  };
+  const handleUpdate = ({ absoluteX: x, absoluteY: y }: PanGestureActiveEvent): void => {
+    'worklet';
+    pointer.set({ x, y });
+    scheduleOnRN(moveDrag, x, y);
+  };
 
   const holdGesture = usePanGesture({
-    ...createCallbacks(true),
-    testID: `hold-${record.id}`,
     activateAfterLongPress: HOLD_DURATION_MS,
+    onActivate: handleActivate,
+    onUpdate: handleUpdate,
+    onDeactivate: (event) => {
+      'worklet';
+      const isInPlace = Math.hypot(event.translationX, event.translationY) < MOVE_THRESHOLD;
+      scheduleOnRN(releaseRecord, event.canceled, isInPlace);
+    },
   });
   const pullGesture = usePanGesture({
-    ...createCallbacks(false),
     activeOffsetX: [-MOVE_THRESHOLD, MOVE_THRESHOLD],
     failOffsetY: [-2 * MOVE_THRESHOLD, 2 * MOVE_THRESHOLD],
+    onActivate: handleActivate,
+    onUpdate: handleUpdate,
+    onDeactivate: (event) => {
+      'worklet';
+      scheduleOnRN(releaseRecord, event.canceled, false);
+    },
   });
 
   return (
