@@ -4,6 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RecordLookupNotice } from '@/components/lookup/RecordLookupNotice';
+import { SourceCredit } from '@/components/lookup/SourceCredit';
 import { goBack } from '@/components/ui/BackButton';
 import { CoverBackdrop } from '@/components/ui/CoverBackdrop';
 import { DISC_OVERHANG } from '@/components/ui/CoverWithDisc';
@@ -76,9 +78,11 @@ export function RecordContent({ record, isPane }: RecordContentProps): ReactElem
           <RecordHeading record={record} />
           <View style={styles.sections}>
             <View style={styles.cards}>
+              {!isDeleted && <RecordLookupNotice record={record} />}
               {isDeleted ? <DeletionNotice record={record} /> : <RecordControls record={record} />}
               <PlayStatistics record={record} />
               <RecordFields record={record} />
+              <SourceCredit record={record} />
             </View>
             <RecordDraws record={record} />
             {!isDeleted && (

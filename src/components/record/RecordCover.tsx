@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CoverDropTarget } from '@/components/tablet/CoverDropTarget';
 import { CoverImage } from '@/components/ui/CoverImage';
 import { CoverWithDisc } from '@/components/ui/CoverWithDisc';
 import type { VinylRecord } from '@/domain/record';
@@ -15,7 +16,9 @@ interface RecordCoverProps {
 
 export function RecordCover({ record, size, hasDisc }: RecordCoverProps): ReactElement {
   const styles = useStyles();
-  const cover = <CoverImage record={record} size={size} />;
+  const image = <CoverImage record={record} size={size} />;
+  const cover =
+    record.deletedAt === null ? <CoverDropTarget record={record}>{image}</CoverDropTarget> : image;
   return (
     <View style={styles.centered}>
       {hasDisc ? (
