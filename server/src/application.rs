@@ -11,7 +11,7 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
 use crate::auth::{CodeHasher, Mailer, TokenKeys};
-use crate::http::create_app;
+use crate::http::{BodyLimiter, create_app};
 use crate::jobs::run_jobs_periodically;
 use crate::live::{Subscribers, forward_notifications};
 use crate::settings::Settings;
@@ -28,6 +28,7 @@ pub(crate) struct AppState {
     pub code_hasher: CodeHasher,
     pub token_keys: TokenKeys,
     pub subscribers: Subscribers,
+    pub body_limiter: BodyLimiter,
     pub shutdown: CancellationToken,
     pub active_requests: TaskTracker,
 }
@@ -39,6 +40,7 @@ pub async fn run_server(settings: Settings) -> anyhow::Result<()> {
         code_hasher: CodeHasher::new(),
         token_keys: TokenKeys::new(&settings.jwt_secret).context("JWT_SECRET is invalid")?,
         subscribers: Subscribers::default(),
+        body_limiter: BodyLimiter::new(),
         shutdown: CancellationToken::new(),
         active_requests: TaskTracker::new(),
         pool: open_database(&settings).await?,

@@ -1,64 +1,18 @@
 //! One-time sign-in codes.
 
-use std::sync::Arc;
-
-use argon2::Argon2;
-use argon2::password_hash::phc::PasswordHash;
-use argon2::password_hash::{PasswordHasher, PasswordVerifier};
 use sqlx::{PgConnection, PgPool};
-use tokio::runtime::Handle;
-use tokio::sync::Semaphore;
 
 use super::email::EmailAddress;
 
 pub const CODE_LIFETIME_MINUTES: i32 = 10;
 pub const MAX_ATTEMPTS: i32 = 5;
 const CODE_LENGTH: usize = 8;
-/// Each hash takes 19 MiB.
-const MAX_CONCURRENT_HASHES: usize = 2;
 
 /// `rand`'s thread-local generator is cryptographically secure and seeded by the system.
 pub fn generate_code() -> String {
     (0..CODE_LENGTH)
         .map(|_| rand::random_range('0'..='9'))
         .collect()
-}
-
-pub struct CodeHasher {
-    permits: Arc<Semaphore>,
-    /// The allocator keeps a hash's memory for each thread that ran one, so all Actix workers share
-    /// the blocking threads of one runtime.
-    runtime: Handle,
-}
-
-impl CodeHasher {
-    pub fn new() -> Self {
-        Self {
-            permits: Arc::new(Semaphore::new(MAX_CONCURRENT_HASHES)),
-            runtime: Handle::current(),
-        }
-    }
-
-    pub async fn hash_code(&self, code: String) -> anyhow::Result<String> {
-        let hash = self.run_blocking(move || Argon2::default().hash_password(code.as_bytes()));
-        Ok(hash.await??.to_string())
-    }
-
-    pub async fn is_matching_code(&self, code: String, code_hash: &str) -> anyhow::Result<bool> {
-        let hash = PasswordHash::new(code_hash)?;
-        let verify = move || Argon2::default().verify_password(code.as_bytes(), &hash);
-        Ok(self.run_blocking(verify).await?.is_ok())
-    }
-
-    async fn run_blocking<T: Send + 'static>(
-        &self,
-        operation: impl FnOnce() -> T + Send + 'static,
-    ) -> anyhow::Result<T> {
-        let permit = self.permits.clone().acquire_owned().await?;
-        // The task owns the permit, because it runs on even if the request is cancelled.
-        let task = self.runtime.spawn_blocking(move || (operation(), permit));
-        Ok(task.await?.0)
-    }
 }
 
 /// Replaces the address's previous code.

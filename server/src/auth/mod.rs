@@ -1,6 +1,7 @@
 //! Sign-in by emailed code, and the sessions that it creates.
 
 mod code;
+mod code_hasher;
 mod email;
 mod mailer;
 mod rate_limit;
@@ -8,7 +9,7 @@ pub mod routes;
 mod session;
 mod token;
 
-pub use code::CodeHasher;
+pub use code_hasher::CodeHasher;
 pub use mailer::Mailer;
 pub use session::{RENEWED_TOKEN_HEADER, Session, attach_renewed_token, lock_user};
 pub use token::TokenKeys;

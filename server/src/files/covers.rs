@@ -59,7 +59,7 @@ pub async fn upload_cover(
 ) -> Result<HttpResponse, ApiError> {
     let hash = path.parse_hash()?;
     let upload = FileUpload::open(&request, form, MAX_COVER_BYTES).await?;
-    let content = upload.read_to_end().await?;
+    let (content, _permit) = state.body_limiter.read_body(upload.read_to_end()).await?;
     let content_type = infer::get(&content)
         .map(|file_type| file_type.mime_type())
         .filter(|content_type| IMAGE_CONTENT_TYPES.contains(content_type))

@@ -36,6 +36,8 @@ pub enum ApiError {
     MailUnavailable { cause: String },
     #[error("the database is unavailable")]
     Database(#[from] sqlx::Error),
+    #[error("the server is overloaded")]
+    Overloaded,
     #[error("the server is shutting down")]
     ShuttingDown,
     #[error("internal server error")]
@@ -80,6 +82,7 @@ impl ApiError {
         match self {
             Self::MailUnavailable { cause } => Some(cause.clone()),
             Self::Database(error) => Some(error.to_string()),
+            Self::Overloaded => Some(self.to_string()),
             Self::Internal(error) => Some(format!("{error:#}")),
             _ => None,
         }
@@ -101,7 +104,7 @@ impl ApiError {
             Self::UploadSuperseded => (Status::CONFLICT, Code::UploadSuperseded),
             Self::RateLimited { .. } => (Status::TOO_MANY_REQUESTS, Code::RateLimited),
             Self::MailUnavailable { .. } => (Status::SERVICE_UNAVAILABLE, Code::MailUnavailable),
-            Self::Database(_) | Self::ShuttingDown => {
+            Self::Database(_) | Self::Overloaded | Self::ShuttingDown => {
                 (Status::SERVICE_UNAVAILABLE, Code::ServiceUnavailable)
             }
             Self::Internal(_) => (Status::INTERNAL_SERVER_ERROR, Code::Internal),

@@ -2,13 +2,17 @@ use std::time::Instant;
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceRequest, ServiceResponse};
+use actix_web::http::ConnectionType;
+use actix_web::http::header::ContentLength;
 use actix_web::middleware::Next;
-use actix_web::{Error, web};
+use actix_web::{Error, HttpMessage, web};
 use tracing::Instrument;
 use uuid::Uuid;
 
 use super::ApiError;
 use crate::application::AppState;
+
+const MAX_KEEP_ALIVE_BODY_BYTES: usize = 32 * 1024;
 
 /// Logs the route pattern rather than the URL, and no header, so that logs hold no personal data.
 pub async fn log_request(
@@ -45,4 +49,19 @@ pub async fn track_request(
         return Ok(request.error_response(ApiError::ShuttingDown));
     }
     Ok(next.call(request).await?.map_into_boxed_body())
+}
+
+/// Actix keeps a connection's read buffer at the size that its largest body needed, up to 256 KiB.
+/// Closing the connection releases it.
+pub async fn close_after_large_body(
+    request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> Result<ServiceResponse<impl MessageBody>, Error> {
+    let content_length = request.get_header::<ContentLength>();
+    let mut response = next.call(request).await?;
+    if content_length.is_some_and(|length| length.0 > MAX_KEEP_ALIVE_BODY_BYTES) {
+        let head = response.response_mut().head_mut();
+        head.set_connection_type(ConnectionType::Close);
+    }
+    Ok(response)
 }

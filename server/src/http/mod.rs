@@ -1,5 +1,6 @@
 //! The Actix application: routes, middleware and the error shape.
 
+mod body_limiter;
 mod client_address;
 mod error;
 mod health;
@@ -15,6 +16,7 @@ use actix_web::{App, HttpResponse, web};
 use utoipa_actix_web::AppExt;
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use body_limiter::BodyLimiter;
 pub use client_address::get_client_network;
 pub use error::{ApiError, ErrorBody};
 
@@ -75,6 +77,7 @@ pub fn create_app(
         .app_data(path_config)
         .wrap(from_fn(auth::attach_renewed_token))
         .wrap(from_fn(middleware::track_request))
+        .wrap(from_fn(middleware::close_after_large_body))
         .wrap(default_headers)
         .wrap(cors)
         .wrap(from_fn(middleware::log_request))

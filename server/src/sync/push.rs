@@ -3,6 +3,7 @@ use std::collections::HashSet;
 use actix_web::dev::JsonBody;
 use actix_web::{HttpRequest, post, web};
 use chrono::Utc;
+use futures_util::TryFutureExt;
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -45,14 +46,14 @@ pub async fn push_changes(
     payload: web::Payload,
 ) -> Result<web::Json<PushResponse>, ApiError> {
     // Read here rather than by an extractor, so that only a signed-in caller gets this limit.
-    let body: PushRequest = JsonBody::new(&request, &mut payload.into_inner(), None, true)
+    let read = JsonBody::<PushRequest>::new(&request, &mut payload.into_inner(), None, true)
         .limit(MAX_PUSH_BYTES)
-        .await?;
+        .err_into();
+    let (body, _permit) = state.body_limiter.read_body(read).await?;
+    let batch = body.into_batch(Utc::now())?;
     let change = Change::begin(&state.pool, session.user_id)
         .await?
         .ok_or(ApiError::Unauthorized)?;
-    // Parsed only now, so that requests waiting for a connection hold the smaller, unparsed rows.
-    let batch = body.into_batch(Utc::now())?;
     Ok(web::Json(apply_batch(change, batch).await?))
 }
 

@@ -60,6 +60,22 @@ async fn unknown_route_gets_the_shared_error_shape() {
 }
 
 #[tokio::test]
+async fn only_a_large_body_closes_the_connection() {
+    let (_app, device) = TestApp::start_signed_in().await;
+    for (record_count, is_close_expected) in [(1, false), (200, true)] {
+        let batch = create_batch("records", &create_rows(record_count, create_record));
+
+        let response = device.post("/sync", batch).await;
+
+        let header = response.headers().get("connection");
+        assert_eq!(
+            header.is_some_and(|value| value == "close"),
+            is_close_expected
+        );
+    }
+}
+
+#[tokio::test]
 async fn cors_is_off_by_default() {
     let app = TestApp::start().await;
 
