@@ -6,7 +6,7 @@ import { createResolution } from '@/domain/duplicateResolution';
 import { getDifferingFields, planMerge } from '@/domain/mergePlan';
 import { editRecord, type RecordChanges, type VinylRecord } from '@/domain/record';
 
-import type { Collection, Commit } from './Collection';
+import type { Collection } from './Collection';
 import type { CollectionChange } from './readSnapshot';
 import { writeRecords } from './recordActions';
 
@@ -42,7 +42,7 @@ export async function writeMerge(
   snapshot: CollectionSnapshot,
   records: readonly VinylRecord[],
   now: Date,
-): Promise<Commit<Merge> & { change: CollectionChange }> {
+): Promise<{ result: Merge; change: CollectionChange }> {
   if (records.length < 2) throw new Error(`a merge needs 2 records, got ${records.length}`);
   const recordIds = records.map((record) => record.id);
   const { keptRecord: previousRecord, changes } = planMerge(records);

@@ -25,10 +25,10 @@ export function applySubmission(
   { recordId, isNew, fields }: RecordSubmission,
   now: Date,
 ): VinylRecord {
+  if (isNew) return createRecord(recordId, fields, now);
   const storedRecord = findRecord(snapshot, recordId);
-  if (storedRecord) return editRecord(storedRecord, fields, now);
-  if (!isNew) throw new Error(`record ${recordId} does not exist`);
-  return createRecord(recordId, fields, now);
+  if (!storedRecord) throw new Error(`record ${recordId} does not exist`);
+  return Object.keys(fields).length === 0 ? storedRecord : editRecord(storedRecord, fields, now);
 }
 
 /**
@@ -48,7 +48,8 @@ export function saveRecord(
     );
     const isMerge = decision?.status === 'merged' && matches.length > 0;
     if (submission.isNew && !isMerge) assertRecordCapacity(snapshot, 1);
-    const recordChange = await writeRecords(sql, [record]);
+    const isUnchanged = record === snapshot.recordsById.get(record.id);
+    const recordChange = await writeRecords(sql, isUnchanged ? [] : [record]);
 
     if (isMerge) {
       const { result, change } = await writeMerge(sql, snapshot, [record, ...matches], now);
