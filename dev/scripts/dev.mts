@@ -10,7 +10,10 @@ const DATABASE_CONNECT_TIMEOUT_MS = 3000;
 const MISSING_DATABASE_SQLSTATE = '3D000';
 
 process.loadEnvFile(path.join(REPOSITORY_ROOT, 'dev/server.env'));
-const { APP_PORT, SERVER_PORT, MAILDEV_SMTP_PORT, MAILDEV_WEB_PORT } = process.env;
+const APP_PORT = process.env.APP_PORT;
+const SERVER_PORT = process.env.SERVER_PORT;
+const MAILDEV_SMTP_PORT = process.env.MAILDEV_SMTP_PORT;
+const MAILDEV_WEB_PORT = process.env.MAILDEV_WEB_PORT;
 
 async function executeStatement(databaseUrl: URL, statement: string): Promise<void> {
   const client = new pg.Client({
