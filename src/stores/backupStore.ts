@@ -82,7 +82,7 @@ export function createBackupStore(context: StoreContext & SyncStores): StoreApi<
     function applyBackup(backup: Backup): Promise<void> {
       const account = context.account.getState();
       return account.status === 'signedIn'
-        ? account.restoreBackup(backup)
+        ? account.restoreToAccount(backup)
         : restoreBackup(context, backup);
     }
 

@@ -1,1 +1,1 @@
-export { UnknownRouteScreen as default } from '@/components/application/ErrorScreens';
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
