@@ -27,7 +27,7 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={13} color={color} />
-      <AppText variant="smallLabel" color={color} numberOfLines={1} style={styles.label}>
+      <AppText variant="smallLabel" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 3,
-    borderRadius: radius.full,
+    borderRadius: radius.card,
   },
   label: { flexShrink: 1 },
 });
