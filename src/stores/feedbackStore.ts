@@ -46,7 +46,9 @@ export function createFeedbackStore(
       get().playHaptic('error');
       get().showToast({ message, isError: true });
     },
-    dismissToast: () => set({ toast: null }),
+    dismissToast() {
+      set({ toast: null });
+    },
     async attemptWrite(write) {
       try {
         await write();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '@/stores/hooks';
+import { useFeedback, useServices } from '@/stores/hooks';
 import { SCREEN_MARGIN, space } from '@/theme/layout';
 
 import { AppText } from './AppText';
@@ -22,8 +22,12 @@ export function SheetContent({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { screenReader, interceptBackButton } = useServices();
+  const { dismissToast } = useFeedback();
   const sheetFocus = use(SheetFocusContext);
   const titleRef = useRef<TextInstance>(null);
+
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(() => dismissToast(), [dismissToast]);
 
   useEffect(() => interceptBackButton(onClose), [interceptBackButton, onClose]);
 
