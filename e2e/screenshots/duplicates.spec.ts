@@ -23,7 +23,7 @@ async function openPrompt(page: Page) {
   const edited = buildRecord({ ...names, year: null, genres: ['Reggae'] });
   await openApp(page, `/edit/${edited.id}`);
   await storeRows(page, { records: [original, edited], draws: draws.slice(0, 2) });
-  await page.getByLabel('Year').fill('1982');
+  await page.getByRole('textbox', { name: 'Year' }).fill('1982');
   await page.getByRole('button', { name: 'Save' }).click();
 }
 

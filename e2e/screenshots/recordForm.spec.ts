@@ -15,6 +15,11 @@ const record = buildRecord({
   notes: 'Gatefold, with the lyric sheet.',
 });
 
+test('new record', async ({ page }) => {
+  await openApp(page, '/add/details');
+  await captureScreen(page, 'form-new');
+});
+
 test('edit', async ({ page }) => {
   await openApp(page, `/edit/${record.id}`, { sample: 'small' });
   await captureScreen(page, 'form-not-found');
@@ -36,7 +41,7 @@ test('draft and errors', async ({ page }) => {
   await openApp(page, `/edit/${draft.id}`);
   await storeRows(page, { records: [draft] });
   await captureScreen(page, 'form-draft');
-  await page.getByLabel('Year').fill('1874');
+  await page.getByRole('textbox', { name: 'Year' }).fill('1874');
   await page.getByRole('button', { name: 'Save' }).click();
   await captureScreen(page, 'form-errors');
 });

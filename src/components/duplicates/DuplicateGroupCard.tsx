@@ -7,18 +7,23 @@ import { Icon } from '@/components/ui/Icon';
 import type { OpenDuplicateGroup } from '@/domain/duplicateDetector';
 import { getMatchReason } from '@/domain/duplicateKeys';
 import { describeRecord } from '@/i18n/recordText';
-import { radius, space } from '@/theme/layout';
+import { radius, SCREEN_MARGIN, space } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { MergePreview } from './MergePreview';
 import { RecordColumns } from './RecordColumns';
 import { ResolutionButtons } from './ResolutionButtons';
-import { useDuplicateResolution } from './useDuplicateResolution';
+import type { ResolutionActions } from './useResolutionActions';
 
-export function DuplicateGroupCard({ group }: { group: OpenDuplicateGroup }): ReactElement {
+interface DuplicateGroupCardProps {
+  group: OpenDuplicateGroup;
+  actions: ResolutionActions;
+}
+
+export function DuplicateGroupCard({ group, actions }: DuplicateGroupCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const resolution = useDuplicateResolution(group.map((record) => record.id));
+  const recordIds = group.map((record) => record.id);
   const reason = getMatchReason(group);
   const [oldestRecord] = group;
 
@@ -35,9 +40,8 @@ export function DuplicateGroupCard({ group }: { group: OpenDuplicateGroup }): Re
       <ResolutionButtons
         keepLabel={t('duplicates.notDuplicate')}
         recordDescription={oldestRecord && describeRecord(t, oldestRecord)}
-        isDisabled={resolution.isResolving}
-        onKeep={resolution.markGroupNotDuplicate}
-        onMerge={resolution.mergeGroup}
+        onKeep={() => actions.markGroupNotDuplicate(recordIds)}
+        onMerge={() => actions.mergeGroup(recordIds)}
       />
     </View>
   );
@@ -46,6 +50,7 @@ export function DuplicateGroupCard({ group }: { group: OpenDuplicateGroup }): Re
 const useStyles = createThemedStyles((colors) => ({
   card: {
     gap: space.lg,
+    marginHorizontal: SCREEN_MARGIN,
     marginBottom: space.lg,
     padding: space.lg,
     borderRadius: radius.sheet,

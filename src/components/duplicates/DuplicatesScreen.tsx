@@ -11,12 +11,14 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, space } from '@/theme/layout';
 
 import { DuplicateGroupCard } from './DuplicateGroupCard';
 import { useOpenDuplicateGroups } from './useOpenDuplicateGroups';
+import { useResolutionActions } from './useResolutionActions';
 
 const ESTIMATED_CARD_HEIGHT = 580;
 
 export function DuplicatesScreen(): ReactElement {
   const { t } = useTranslation();
   const groups = useOpenDuplicateGroups();
+  const actions = useResolutionActions();
   const hasSidebar = useHasSidebar();
   const paddingBottom = useBottomPadding();
 
@@ -40,11 +42,11 @@ export function DuplicatesScreen(): ReactElement {
           <LegendList
             data={groups}
             keyExtractor={(group) => group.map((record) => record.id).join()}
-            renderItem={({ item }) => <DuplicateGroupCard group={item} />}
+            renderItem={({ item }) => <DuplicateGroupCard group={item} actions={actions} />}
             estimatedItemSize={ESTIMATED_CARD_HEIGHT}
             recycleItems={false}
             style={styles.list}
-            contentContainerStyle={[styles.content, { paddingBottom }]}
+            contentContainerStyle={{ paddingTop: space.xs, paddingBottom }}
           />
         )}
       </View>
@@ -60,5 +62,4 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH + 2 * SCREEN_MARGIN,
   },
   list: { flex: 1 },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: space.xs },
 });

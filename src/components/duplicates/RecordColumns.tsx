@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CoverImage } from '@/components/ui/CoverImage';
+import { CoverWithDisc } from '@/components/ui/CoverWithDisc';
 import { getPlayCount } from '@/domain/collection';
 import { isDraft, type VinylRecord } from '@/domain/record';
 import { describePressing, getRecordTitle, joinFacts } from '@/i18n/recordText';
@@ -33,7 +34,9 @@ function RecordColumn({ record, isBeingSaved }: RecordColumnProps): ReactElement
 
   return (
     <View accessible style={styles.column}>
-      <CoverImage record={record} size={COVER_SIZE} />
+      <CoverWithDisc size={COVER_SIZE}>
+        <CoverImage record={record} size={COVER_SIZE} />
+      </CoverWithDisc>
       {isBeingSaved ? (
         <Badge icon="edit" label={t('duplicates.thisOne')} color="onAccent" fill="accent" />
       ) : (

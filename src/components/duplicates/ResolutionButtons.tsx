@@ -9,7 +9,7 @@ interface ResolutionButtonsProps {
   keepLabel: string;
   /** Added to the buttons' names where they repeat in a list. */
   recordDescription?: string;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   onKeep: () => void;
   onMerge: () => void;
 }

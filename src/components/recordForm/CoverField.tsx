@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { CoverImage, type CoverRecord } from '@/components/ui/CoverImage';
 import { CoverWithDisc } from '@/components/ui/CoverWithDisc';
 import { Notice } from '@/components/ui/Notice';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ImageSource } from '@/services/covers/CoverServices';
 import { useServices } from '@/stores/hooks';
 import { space } from '@/theme/layout';
@@ -31,6 +32,7 @@ export function CoverField({ control, record, picker, children }: CoverFieldProp
   const { cameraAccess } = useServices();
   const { onChange } = useController({ control, name: 'customCoverHash' }).field;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isBusy = picker.status === 'busy';
   const hasCover = record.customCoverHash !== null || record.coverUrl !== null;
 
   function openSheet(): void {
@@ -52,9 +54,12 @@ export function CoverField({ control, record, picker, children }: CoverFieldProp
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <CoverWithDisc size={COVER_SIZE}>
-          <CoverImage record={record} size={COVER_SIZE} />
-        </CoverWithDisc>
+        {/* A second target for the button's action, which screen readers need only once. */}
+        <Touchable aria-hidden tabIndex={-1} onPress={isBusy ? undefined : openSheet}>
+          <CoverWithDisc size={COVER_SIZE}>
+            <CoverImage record={record} size={COVER_SIZE} />
+          </CoverWithDisc>
+        </Touchable>
         <View style={styles.controls}>
           {children}
           <Button
@@ -62,7 +67,7 @@ export function CoverField({ control, record, picker, children }: CoverFieldProp
             size="compact"
             icon="camera"
             label={t(hasCover ? 'cover.change' : 'cover.add')}
-            isBusy={picker.status === 'busy'}
+            isBusy={isBusy}
             onPress={openSheet}
           />
         </View>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,38 +9,37 @@ import {
 } from '@/services/collection/duplicateActions';
 import { useFeedback, useStores } from '@/stores/hooks';
 
-interface DuplicateResolution {
-  isResolving: boolean;
-  mergeGroup: () => void;
-  markGroupNotDuplicate: () => void;
+/** The next group moves under the finger, where the second tap of a double tap would resolve it. */
+const UNLOCK_DELAY_MS = 400;
+
+export interface ResolutionActions {
+  mergeGroup: (recordIds: readonly string[]) => void;
+  markGroupNotDuplicate: (recordIds: readonly string[]) => void;
 }
 
-/** Each action offers Undo in a toast. */
-export function useDuplicateResolution(recordIds: readonly string[]): DuplicateResolution {
+/** Runs one resolution at a time, and offers Undo for it in a toast. */
+export function useResolutionActions(): ResolutionActions {
   const { t } = useTranslation();
   const { collection } = useStores();
   const { attemptWrite, playHaptic, showUndoToast } = useFeedback();
-  const [isResolving, setIsResolving] = useState(false);
-  // A second tap can arrive before the render that disables the buttons.
   const isLockedRef = useRef(false);
 
   async function runResolution(write: () => Promise<void>): Promise<void> {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
-    setIsResolving(true);
     if (await attemptWrite(write)) playHaptic('success');
-    isLockedRef.current = false;
-    setIsResolving(false);
+    setTimeout(() => {
+      isLockedRef.current = false;
+    }, UNLOCK_DELAY_MS);
   }
 
   return {
-    isResolving,
-    mergeGroup: () =>
+    mergeGroup: (recordIds) =>
       void runResolution(async () => {
         const merge = await mergeRecords(collection, recordIds);
         showUndoToast(t('duplicates.merged'), () => undoMerge(collection, merge));
       }),
-    markGroupNotDuplicate: () =>
+    markGroupNotDuplicate: (recordIds) =>
       void runResolution(async () => {
         await markNotDuplicate(collection, recordIds);
         showUndoToast(t('duplicates.keptApart'), () => withdrawResolution(collection, recordIds));
