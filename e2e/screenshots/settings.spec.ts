@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { FAKE_SIGN_IN_CODE } from '../../dev/fakeSyncServer/fakeSignIn';
 import { BACKUP_FIXTURE_PATH, chooseBackupFile } from '../backup';
 import { SMALL_PHONE, TABLET } from '../devices';
 import { openApp, setScenario, test } from '../preview';
@@ -23,7 +24,6 @@ test('language', async ({ page }) => {
   await page.getByRole('radio', { name: 'עברית' }).click();
   await captureScreen(page, 'settings-language-reload');
   await page.getByRole('dialog').getByRole('button').last().click();
-  await page.getByRole('radio').first().scrollIntoViewIfNeeded();
   await page.getByText('Bahasa Indonesia').hover();
   await page.mouse.wheel(0, -2000);
   await captureScreen(page, 'settings-language-reload-postponed');
@@ -51,6 +51,8 @@ test('backup with a collection', async ({ page }) => {
   await setScenario(page, { database: 'working' });
   await page.getByRole('button', { name: 'Replace my collection' }).click();
   await captureScreen(page, 'backup-restored');
+  await page.getByText('Collection restored').first().waitFor({ state: 'hidden' });
+  await captureScreen(page, 'backup-rollback');
   await page.getByRole('button', { name: 'Discard it' }).click();
   await captureScreen(page, 'backup-discard');
 });
@@ -64,6 +66,21 @@ test('backup while busy and after a failure', async ({ page }) => {
     void sleevepick.stores.backup.getState().openBackup(() => new Promise(() => {}));
   });
   await captureScreen(page, 'backup-reading');
+});
+
+test('backup while signed in', async ({ page }) => {
+  await openApp(page, '/backup', { sample: 'small', server: 'fake' });
+  await page.evaluate(async (code) => {
+    const account = sleevepick.stores.account.getState();
+    await account.requestCode('collector@example.com');
+    await account.signIn('collector@example.com', code);
+  }, FAKE_SIGN_IN_CODE);
+  await captureScreen(page, 'backup-signed-in');
+  await chooseBackupFile(page, BACKUP_FIXTURE_PATH);
+  await captureScreen(page, 'backup-confirm-signed-in');
+  await setScenario(page, { server: 'fakeSlow' });
+  await page.getByRole('button', { name: 'Replace my collection' }).click();
+  await captureScreen(page, 'backup-restoring');
 });
 
 test.describe('small phone', () => {

@@ -57,13 +57,15 @@ export function CreateBackupCard(): ReactElement {
           message={describeBackupError(t, writeError, 'storage')}
         />
       )}
-      <Button
-        label={t('backup.create')}
-        icon="export"
-        isBusy={activity === 'writing'}
-        isDisabled={!hasRecords || activity !== null}
-        onPress={() => void shareBackup()}
-      />
+      {hasRecords && (
+        <Button
+          label={t('backup.create')}
+          icon="export"
+          isBusy={activity === 'writing'}
+          isDisabled={activity !== null}
+          onPress={() => void shareBackup()}
+        />
+      )}
     </View>
   );
 }
