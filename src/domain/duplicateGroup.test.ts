@@ -1,23 +1,17 @@
 import { buildRecord } from '@test/builders';
+import { buildMerge } from '@test/buildMerge';
 
 import {
   compareMergePriority,
   createMergeIndex,
   getKeptRecordId,
   getMergedIds,
-  type DuplicateStatus,
 } from './duplicateGroup';
-import { createResolution } from './duplicateResolution';
 import type { VinylRecord } from './record';
 
 const newest = buildRecord({ createdAt: '2026-01-01T00:00:00.000Z' });
 const middle = buildRecord({ createdAt: '2025-01-01T00:00:00.000Z' });
 const oldest = buildRecord({ createdAt: '2024-01-01T00:00:00.000Z' });
-
-function buildGroup(records: VinylRecord[], status: DuplicateStatus = 'merged') {
-  const recordIds = records.map(({ id }) => id);
-  return createResolution([], recordIds, status, new Date(0));
-}
 
 function indexById(records: VinylRecord[]) {
   return new Map(records.map((record) => [record.id, record]));
@@ -45,24 +39,26 @@ describe('createMergeIndex', () => {
   const recordsById = indexById([oldest, middle, newest]);
 
   it('maps a merged-away record to the kept one', () => {
-    const index = createMergeIndex([buildGroup([newest, oldest])], recordsById);
+    const index = createMergeIndex([buildMerge([newest, oldest])], recordsById);
 
     expect(getKeptRecordId(index, newest.id)).toBe(oldest.id);
   });
 
   it('maps a record outside every merge to itself', () => {
-    const index = createMergeIndex([buildGroup([newest, oldest])], recordsById);
+    const index = createMergeIndex([buildMerge([newest, oldest])], recordsById);
 
     expect(getKeptRecordId(index, middle.id)).toBe(middle.id);
     expect(getMergedIds(index, middle.id)).toEqual([middle.id]);
   });
 
   it.each(['open', 'notDuplicate'] as const)('ignores a group with status %s', (status) => {
-    expect(createMergeIndex([buildGroup([newest, oldest], status)], recordsById).size).toBe(0);
+    expect(createMergeIndex([{ ...buildMerge([newest, oldest]), status }], recordsById).size).toBe(
+      0,
+    );
   });
 
   it('joins merges that share a record, in either order', () => {
-    const groups = [buildGroup([newest, middle]), buildGroup([newest, oldest])];
+    const groups = [buildMerge([newest, middle]), buildMerge([newest, oldest])];
 
     for (const orderedGroups of [groups, [...groups].reverse()]) {
       const index = createMergeIndex(orderedGroups, recordsById);
@@ -71,7 +67,7 @@ describe('createMergeIndex', () => {
   });
 
   it('keeps the stored record when the older one is missing', () => {
-    const index = createMergeIndex([buildGroup([newest, oldest])], indexById([newest]));
+    const index = createMergeIndex([buildMerge([newest, oldest])], indexById([newest]));
 
     expect(getMergedIds(index, oldest.id)).toEqual([newest.id, oldest.id]);
   });

@@ -1,17 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { Section } from '@/components/ui/Section';
 import { space } from '@/theme/layout';
 
 import { FormatField, SpeedField } from './ChoiceFields';
 import { FormTextField } from './FormTextField';
-import type { FieldName } from './formValues';
+import type { FieldName, TextFieldName } from './formValues';
 import { GenreField } from './GenreField';
 import type { FormControl } from './useRecordForm';
 
-const YEAR_LENGTH = 4;
+/** The keyboard of each text field, and the field that its return key leads to. */
+const TEXT_FIELDS: Record<TextFieldName, TextInputProps & { next?: FieldName }> = {
+  artist: { autoCapitalize: 'words', next: 'title' },
+  title: { autoCapitalize: 'words', next: 'year' },
+  year: { inputMode: 'numeric', maxLength: 4, next: 'genres' },
+  label: { autoCapitalize: 'words', next: 'catalogNo' },
+  catalogNo: { autoCapitalize: 'characters', next: 'barcode' },
+  barcode: { inputMode: 'numeric', next: 'notes' },
+  notes: { multiline: true, autoCorrect: true },
+};
 
 interface RecordFieldsProps {
   control: FormControl;
@@ -21,53 +30,29 @@ interface RecordFieldsProps {
 /** The form focuses the first invalid field in the order in which they render here. */
 export function RecordFields({ control, focusField }: RecordFieldsProps): ReactElement {
   const { t } = useTranslation();
+
+  function renderTextField(name: TextFieldName): ReactElement {
+    const { next, ...inputProps } = TEXT_FIELDS[name];
+    const onNext = next && (() => focusField(next));
+    return <FormTextField {...inputProps} control={control} name={name} onNext={onNext} />;
+  }
+
   return (
     <>
       <View style={styles.fields}>
-        <FormTextField
-          control={control}
-          name="artist"
-          autoCapitalize="words"
-          onNext={() => focusField('title')}
-        />
-        <FormTextField
-          control={control}
-          name="title"
-          autoCapitalize="words"
-          onNext={() => focusField('year')}
-        />
-        <FormTextField
-          control={control}
-          name="year"
-          inputMode="numeric"
-          maxLength={YEAR_LENGTH}
-          onNext={() => focusField('genres')}
-        />
+        {renderTextField('artist')}
+        {renderTextField('title')}
+        {renderTextField('year')}
       </View>
       <FormatField control={control} />
       <SpeedField control={control} />
       <GenreField control={control} onNext={() => focusField('label')} />
       <Section title={t('form.pressing')}>
         <View style={styles.fields}>
-          <FormTextField
-            control={control}
-            name="label"
-            autoCapitalize="words"
-            onNext={() => focusField('catalogNo')}
-          />
-          <FormTextField
-            control={control}
-            name="catalogNo"
-            autoCapitalize="characters"
-            onNext={() => focusField('barcode')}
-          />
-          <FormTextField
-            control={control}
-            name="barcode"
-            inputMode="numeric"
-            onNext={() => focusField('notes')}
-          />
-          <FormTextField control={control} name="notes" multiline autoCorrect />
+          {renderTextField('label')}
+          {renderTextField('catalogNo')}
+          {renderTextField('barcode')}
+          {renderTextField('notes')}
         </View>
       </Section>
     </>

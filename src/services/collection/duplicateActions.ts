@@ -4,7 +4,7 @@ import { findRecord, type CollectionSnapshot } from '@/domain/collection';
 import type { DuplicateGroup, DuplicateStatus } from '@/domain/duplicateGroup';
 import { createResolution } from '@/domain/duplicateResolution';
 import { getDifferingFields, planMerge } from '@/domain/mergePlan';
-import { editRecord, type RecordChanges, type VinylRecord } from '@/domain/record';
+import { editRecord, type VinylRecord } from '@/domain/record';
 
 import type { Collection } from './Collection';
 import type { CollectionChange } from './readSnapshot';
@@ -64,23 +64,21 @@ export function mergeRecords(collection: Collection, recordIds: readonly string[
   );
 }
 
-/** The fields that `merge` changed and that nothing has changed since, with their earlier values. */
-function getRevertedFields(merge: Merge, storedRecord: VinylRecord): RecordChanges {
+/** Reverts the fields that `merge` changed and nothing has changed since. Null when there are none. */
+function revertRecord(merge: Merge, storedRecord: VinylRecord, now: Date): VinylRecord | null {
   const { id, createdAt, updatedAt, ...previousFields } = merge.previousRecord;
   const laterChanges = getDifferingFields(merge.keptRecord, storedRecord);
-  return Object.fromEntries(
-    Object.entries(getDifferingFields(merge.keptRecord, previousFields)).filter(
-      ([field]) => !(field in laterChanges),
-    ),
+  const entries = Object.entries(getDifferingFields(merge.keptRecord, previousFields)).filter(
+    ([field]) => !(field in laterChanges),
   );
+  return entries.length > 0 ? editRecord(storedRecord, Object.fromEntries(entries), now) : null;
 }
 
 export function undoMerge(collection: Collection, merge: Merge): Promise<void> {
   return collection.commit(async (sql, snapshot) => {
     const now = collection.clock();
     const storedRecord = snapshot.recordsById.get(merge.keptRecord.id);
-    const reverted =
-      storedRecord && editRecord(storedRecord, getRevertedFields(merge, storedRecord), now);
+    const reverted = storedRecord && revertRecord(merge, storedRecord, now);
     const resolution = createResolution(snapshot.duplicateGroups, merge.recordIds, 'open', now);
     const change = {
       ...(await writeRecords(sql, reverted ? [reverted] : [])),
