@@ -10,6 +10,7 @@ import { space } from '@/theme/layout';
 
 import { getCountLabel } from './backupText';
 
+const COLUMNS = ['now', 'inBackup'] as const;
 const FIELDS = ['crateCount', 'wishlistCount', 'drawCount', 'coverCount', 'deletedCount'] as const;
 
 interface RestoreComparisonProps {
@@ -24,7 +25,7 @@ export function RestoreComparison({ current, restored }: RestoreComparisonProps)
     <View>
       <View aria-hidden style={styles.row}>
         <View style={styles.label} />
-        {(['now', 'inBackup'] as const).map((column) => (
+        {COLUMNS.map((column) => (
           <View key={column} style={styles.cell}>
             <AppText variant="overline" color="textSecondary">
               {t(`backup.${column}`)}
