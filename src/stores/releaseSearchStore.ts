@@ -7,6 +7,7 @@ import type { LookupContext } from './LookupContext';
 
 export interface ReleaseSearchState {
   isSearching: boolean;
+  isCancelled: boolean;
   /** Null before the first answer, and after a cancellation. */
   result: LookupResult | null;
   /** Replaces a running search. Resolves to null when it is itself replaced or cancelled. */
@@ -22,12 +23,13 @@ export function createReleaseSearchStore({
 
   return createStore<ReleaseSearchState>((set) => ({
     isSearching: false,
+    isCancelled: false,
     result: null,
     async searchReleases(query) {
       controller?.abort();
       controller = new AbortController();
       const { signal } = controller;
-      set({ isSearching: true, result: null });
+      set({ isSearching: true, isCancelled: false, result: null });
       const result = await lookupScheduler
         .runInForeground(() => releaseFinder.findReleases(query, signal))
         .catch(() => null);
@@ -37,7 +39,7 @@ export function createReleaseSearchStore({
     },
     cancelSearch() {
       controller?.abort();
-      set({ isSearching: false, result: null });
+      set({ isSearching: false, isCancelled: true, result: null });
     },
   }));
 }

@@ -1,0 +1,1 @@
+export { ReleaseSearchScreen as default } from '@/components/lookup/ReleaseSearchScreen';

@@ -1,0 +1,1 @@
+export { DiscogsScreen as default } from '@/components/lookup/DiscogsScreen';

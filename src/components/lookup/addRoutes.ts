@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { normalizeBarcode, removeBarcodeSeparators } from '@/domain/barcode';
+import type { RecordKind } from '@/domain/record';
+
+export interface AddParameters {
+  kind: RecordKind;
+  /** Digits only. The form looks it up. */
+  barcode?: string;
+  /** The source id of a search result, which prefills the form. */
+  releaseId?: string;
+}
+
+/** A link can put anything in the parameters, so an invalid one counts as absent. */
+export function useAddParameters(): AddParameters {
+  const { kind, barcode, releaseId } = useLocalSearchParams();
+  const isValidBarcode = typeof barcode === 'string' && normalizeBarcode(barcode) !== null;
+  return {
+    kind: kind === 'wishlist' ? 'wishlist' : 'crate',
+    barcode: isValidBarcode ? removeBarcodeSeparators(barcode) : undefined,
+    releaseId: typeof releaseId === 'string' ? releaseId : undefined,
+  };
+}
+
+export function openRecordForm(parameters: AddParameters): void {
+  router.push({ pathname: '/add/details', params: { ...parameters } });
+}
+
+/** Returns to the tab from which adding began. */
+export function returnToTabs(): void {
+  if (router.canDismiss()) router.dismissAll();
+  else router.replace('/crate');
+}
+
+export function openRecord(recordId: string): void {
+  router.push(`/record/${recordId}`);
+}
