@@ -49,8 +49,8 @@ export function ExportScreen(): ReactElement {
       header={<ScreenHeader title={t('export.title')} leading="back" />}
       footer={
         <Button
-          label={count > 0 ? t('export.share', { count }) : t('export.empty')}
-          icon={count > 0 ? 'export' : undefined}
+          label={t('export.share', { count })}
+          icon="export"
           isDisabled={count === 0}
           isBusy={isSharing}
           onPress={() => void shareExport()}
@@ -66,7 +66,7 @@ export function ExportScreen(): ReactElement {
           )}
         </View>
         <AppText variant="secondary" color="textSecondary" isCentered>
-          {createFileName(kind, format, new Date(now))}
+          {count > 0 ? createFileName(kind, format, new Date(now)) : t('export.empty')}
         </AppText>
       </View>
       <Section title={t('export.list')}>

@@ -18,6 +18,9 @@ import type { CsvSource } from '@/services/files/readImportFile';
 
 import { getFieldLabel } from './fieldLabels';
 
+/** Listed even without a column. */
+const MAIN_FIELDS: readonly ImportField[] = [...REQUIRED_FIELDS, 'year', 'genres', 'format'];
+
 interface ColumnMatchesProps {
   source: CsvSource;
   onChange: (changes: Partial<CsvOptions>) => void;
@@ -35,7 +38,7 @@ export function ColumnMatches({ source, onChange }: ColumnMatchesProps): ReactEl
   const usedIndexes = Object.values(mapping).flat();
   const unusedColumns = columns.filter(({ index }) => !usedIndexes.includes(index));
   const fields = IMPORT_FIELDS.filter(
-    (field) => showsAllFields || mapping[field] || REQUIRED_FIELDS.includes(field),
+    (field) => showsAllFields || mapping[field] || MAIN_FIELDS.includes(field),
   );
 
   function getColumnName({ header, index }: TableColumn): string {

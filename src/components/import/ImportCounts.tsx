@@ -48,7 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '25%',
     maxWidth: '100%',
     padding: space.md,
     borderRadius: radius.card,

@@ -29,10 +29,10 @@ export function ImportDone({ fileName, records, onUndo }: ImportDoneProps): Reac
   return (
     <ImportStatus
       fileName={fileName}
-      picture={<CoverFan records={records} size={140} />}
+      picture={<CoverFan records={records} size={128} />}
       title={t('import.done', { count: records.length })}
       message={canFillIn ? t('import.doneBody') : undefined}
-      footer={
+      actions={
         <>
           {canFillIn && (
             <Button label={t('fillIn.title')} onPress={() => router.replace('/fill-in')} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +15,7 @@ import type { PreviewStep } from '@/stores/importStore';
 
 import { ColumnMatches } from './ColumnMatches';
 import { CsvSettings } from './CsvSettings';
+import { DateOrderChoice } from './DateOrderChoice';
 import { FirstRecords } from './FirstRecords';
 import { ImportCounts } from './ImportCounts';
 import { ImportIssues } from './ImportIssues';
@@ -34,6 +36,7 @@ export function ImportReview({
   const { t } = useTranslation();
   const storedCount = useCollection((snapshot) => snapshot.records.length);
   const count = preview.newRecords.length;
+  const droppedCount = preview.droppedValues.length;
   const isOverLimit = storedCount + count > MAX_RECORD_COUNT;
   const isMatched = source.type === 'json' || hasRequiredColumns(source.options.mapping);
 
@@ -45,13 +48,21 @@ export function ImportReview({
         </ScreenHeader>
       }
       footer={
-        isMatched && (
-          <Button
-            label={count > 0 ? t('import.add', { count }) : t('import.nothingNew')}
-            isDisabled={count === 0 || isOverLimit}
-            isBusy={isStale}
-            onPress={onConfirm}
-          />
+        isMatched &&
+        count > 0 && (
+          <>
+            {droppedCount > 0 && (
+              <AppText variant="caption" color="textSecondary" isCentered>
+                {t('import.droppedCount', { count: droppedCount })}
+              </AppText>
+            )}
+            <Button
+              label={t('import.add', { count })}
+              isDisabled={isOverLimit}
+              isBusy={isStale}
+              onPress={onConfirm}
+            />
+          </>
         )
       }
     >
@@ -60,6 +71,13 @@ export function ImportReview({
           <ImportCounts preview={preview} />
           {isOverLimit && (
             <Notice tone="error" title={t('common.recordLimit', { limit: MAX_RECORD_COUNT })} />
+          )}
+          {count === 0 && !isStale && <Notice title={t('import.nothingNew')} />}
+          {source.type === 'csv' && preview.hasAmbiguousDates && (
+            <DateOrderChoice
+              value={source.options.dateOrder}
+              onChange={(dateOrder) => onChangeOptions({ dateOrder })}
+            />
           )}
           {count > 0 && <FirstRecords records={preview.newRecords} />}
           {source.type === 'csv' && (

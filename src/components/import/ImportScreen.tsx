@@ -38,7 +38,7 @@ export function ImportScreen(): ReactElement {
           fileName={step.fileName}
           picture={<BlankCover size={PICTURE_SIZE} icon="document" />}
           title={t('import.reading')}
-          footer={<Button label={t('common.cancel')} variant="secondary" onPress={cancel} />}
+          actions={<Button label={t('common.cancel')} variant="secondary" onPress={cancel} />}
         >
           <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
         </ImportStatus>
@@ -53,7 +53,7 @@ export function ImportScreen(): ReactElement {
             megabytes: MAX_IMPORT_MEGABYTES,
             limit: MAX_RECORD_COUNT,
           })}
-          footer={<Button label={t('import.chooseAnother')} onPress={handleChooseFile} />}
+          actions={<Button label={t('import.chooseAnother')} onPress={handleChooseFile} />}
         />
       );
     case 'preview':

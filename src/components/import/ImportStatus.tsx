@@ -13,7 +13,8 @@ interface ImportStatusProps {
   picture: ReactNode;
   title: string;
   message?: string;
-  footer?: ReactNode;
+  /** Buttons. They scroll with the rest, as three of them can fill a screen at a large text size. */
+  actions?: ReactNode;
   /** A progress indicator. */
   children?: ReactNode;
 }
@@ -24,7 +25,7 @@ export function ImportStatus({
   picture,
   title,
   message,
-  footer,
+  actions,
   children,
 }: ImportStatusProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +35,6 @@ export function ImportStatus({
   return (
     <ScrollScreen
       header={<ScreenHeader title={t('import.title')} subtitle={fileName} leading="back" />}
-      footer={footer}
     >
       <View style={styles.content}>
         {picture}
@@ -50,6 +50,7 @@ export function ImportStatus({
           {children ? <View style={styles.indicator}>{children}</View> : null}
         </View>
       </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
     </ScrollScreen>
   );
 }
@@ -57,5 +58,6 @@ export function ImportStatus({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xxxl },
   texts: { gap: space.sm, width: '100%', maxWidth: 320 },
+  actions: { gap: space.sm },
   indicator: { marginTop: space.md },
 });

@@ -27,7 +27,7 @@ export function cleanCell(cell: string, field: ImportField, dialect: CsvDialect)
   const trimmed = cell.trim();
   if (trimmed === '') return '';
   const value = unescapeFormula(trimmed.replace(TEXT_FORMULA_PATTERN, '$1'));
-  const text = field === 'notes' ? value : value.replace(/\s*\n\s*/g, ' ');
+  const text = field === 'notes' ? value : value.replace(/\n+/g, ' ');
 
   // "-" and "?" are album titles.
   if (field === 'artist' || field === 'title') return text;

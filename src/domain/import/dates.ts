@@ -13,7 +13,7 @@ type DateParts = [year: number, month: number, day: number];
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 const ZONED_ISO_PATTERN = /^\d{4}-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d(?::?\d\d)?)$/i;
-const TIME_PATTERN = /(?:T|,? +)(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?([ap]m)?$/i;
+const TIME_PATTERN = /(?:T|,? {1,2})(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?([ap]m)?$/i;
 const YEAR_FIRST_PATTERN = /^(\d{4})([-/.]?)(\d\d?)\2(\d\d?)$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/;
 const DAY_AND_NAME_PATTERN = /^(\d\d?)(?:st|nd|rd|th)?[ -]([a-z]{3})[a-z]*[ ,.-]+(\d{4}|\d\d)$/i;

@@ -36,10 +36,13 @@ interface MatchRule {
   isMatch?: (first: Identity, second: Identity) => boolean;
 }
 
-/** The strictest rule comes first, so that a loose match never takes another row's own record. */
-const MATCH_RULES: readonly MatchRule[] = [
+/** These apply first, so that a loose match never takes another row's own record. */
+const EXACT_RULES: readonly MatchRule[] = [
   { getKey: ({ record }) => record.id },
   { getKey: ({ record, name, details }) => `${record.kind}\0${name}\0${details.join('\0')}` },
+];
+
+const LOOSE_RULES: readonly MatchRule[] = [
   { getKey: ({ record, details: [release] }) => release && `${record.kind}\0${release}` },
   {
     getKey: ({ record, details: [, barcode] }) => barcode && `${record.kind}\0${barcode}`,
@@ -49,7 +52,12 @@ const MATCH_RULES: readonly MatchRule[] = [
 ];
 
 /** Removes each pair that `rule` matches from both sets. */
-function removeMatches(imported: Set<Identity>, stored: Set<Identity>, rule: MatchRule): void {
+function* removeMatches(
+  imported: Set<Identity>,
+  stored: Set<Identity>,
+  rule: MatchRule,
+): BatchedTask<void> {
+  if (imported.size === 0) return;
   const storedByKey = new Map<string, Identity[]>();
   for (const identity of stored) {
     const key = rule.getKey(identity);
@@ -60,6 +68,7 @@ function removeMatches(imported: Set<Identity>, stored: Set<Identity>, rule: Mat
   }
 
   for (const identity of imported) {
+    yield;
     const group = storedByKey.get(rule.getKey(identity) ?? '') ?? [];
     const index = group.findLastIndex((other) => rule.isMatch?.(identity, other) ?? true);
     if (index < 0) continue;
@@ -84,6 +93,11 @@ export function* selectNewRecords(
 
   const stored = new Set(yield* mapInBatches(storedRecords, createIdentity));
   const imported = new Set(yield* mapInBatches(records, createIdentity));
-  for (const rule of MATCH_RULES) removeMatches(imported, stored, rule);
-  return Array.from(imported, ({ record }) => record);
+  for (const rule of EXACT_RULES) yield* removeMatches(imported, stored, rule);
+
+  // Exact rules take the first of several equal rows and loose rules the last. A second import then
+  // leaves the same rows to the loose rules, in the same order, and gets the same matches.
+  const remaining = new Set(Array.from(imported).reverse());
+  for (const rule of LOOSE_RULES) yield* removeMatches(remaining, stored, rule);
+  return Array.from(remaining, ({ record }) => record).reverse();
 }
