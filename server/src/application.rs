@@ -18,6 +18,8 @@ use crate::settings::Settings;
 
 /// Shorter than the app's 15-second request timeout, so that the app receives the 503.
 const DATABASE_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// Longer than the usual 60 seconds of proxies, which would otherwise reuse a closing connection.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 const DRAIN_TIMEOUT: Duration = Duration::from_secs(20);
 const CONNECTION_CLOSE_TIMEOUT_SECONDS: u64 = 5;
 
@@ -57,6 +59,7 @@ pub async fn run_server(settings: Settings) -> anyhow::Result<()> {
     let worker_state = state.clone();
     HttpServer::new(move || create_app(worker_state.clone()))
         .tcp_nodelay(true)
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .shutdown_timeout(CONNECTION_CLOSE_TIMEOUT_SECONDS)
         .shutdown_signal(async move {
             termination.await;

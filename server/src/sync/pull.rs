@@ -54,8 +54,8 @@ pub async fn pull_changes(
 ) -> Result<web::Json<PullPage>, ApiError> {
     let since = query.since.unwrap_or(Timestamp::EPOCH);
     let mut snapshot = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
+    // Dropping the read-only transaction ends it without a round trip before the response.
     let page = read_page(&mut snapshot, session.user_id, since).await?;
-    snapshot.commit().await?;
     Ok(web::Json(page))
 }
 
