@@ -7,7 +7,7 @@ test('timeline and dates', async ({ page }) => {
   await captureScreen(page, 'history-empty');
   await page.evaluate(() => sleevepick.loadSample({ recordCount: 60, drawCount: 90 }));
   await captureScreen(page, 'history');
-  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await page.getByRole('radio', { name: 'Dates' }).click();
   await captureScreen(page, 'history-dates');
   await page.getByLabel('To', { exact: true }).fill('2001-03-12');
   await page.getByRole('button', { name: 'Show draws' }).click();

@@ -60,6 +60,13 @@ test('other states of a record', async ({ page }) => {
   await captureScreen(page, 'record-not-found');
 });
 
+test('menu of a long press', async ({ page }) => {
+  await openApp(page, '/crate');
+  await storeRows(page, { records: [record] });
+  await page.getByRole('button', { name: /^Embers by/ }).click({ delay: 900 });
+  await captureScreen(page, 'record-menu');
+});
+
 for (const list of ['exclusions', 'deleted']) {
   test(list, async ({ page }) => {
     await openApp(page, `/${list}`);

@@ -31,7 +31,7 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('history.dates')} style={styles.chips}>
+      <View role="radiogroup" aria-label={t('history.chooseDates')} style={styles.chips}>
         <ChipGroup>
           <Chip
             role="radio"
@@ -53,8 +53,9 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
                     from: formatDate(customRange.start, 'date'),
                     to: formatDate(customRange.end, 'date'),
                   })
-                : t('history.chooseDates')
+                : t('history.dates')
             }
+            icon={customRange ? 'check' : 'calendar'}
             isSelected={customRange !== null}
             onPress={() => setIsSheetOpen(true)}
           />

@@ -31,13 +31,16 @@ export function HistoryPane({ selectedRecordId, openRecord }: HistoryPaneProps):
   const { timeline, failure, load, loadMore } = useHistory(range);
 
   const hasNoHistory = timeline?.draws.length === 0 && isSameRange(timeline.range, ALL_TIME);
-  const totals = hasNoHistory || failure === 'load' ? undefined : timeline?.totals;
-  const subtitle =
-    totals &&
-    joinFacts([
-      t('history.playCount', { count: totals.playCount }),
-      t('history.drawnCount', { drawn: totals.drawnRecordCount, count: totals.crateRecordCount }),
+
+  function getSubtitle(): string | undefined {
+    if (hasNoHistory || failure === 'load') return undefined;
+    if (!timeline) return t('common.loading');
+    const { playCount, drawnRecordCount, crateRecordCount } = timeline.totals;
+    return joinFacts([
+      t('history.playCount', { count: playCount }),
+      t('history.drawnCount', { drawn: drawnRecordCount, count: crateRecordCount }),
     ]);
+  }
 
   function renderBody(): ReactElement | null {
     if (failure === 'load') {
@@ -87,7 +90,7 @@ export function HistoryPane({ selectedRecordId, openRecord }: HistoryPaneProps):
 
   return (
     <Screen>
-      <ScreenHeader title={t('tabs.history')} subtitle={subtitle} />
+      <ScreenHeader title={t('tabs.history')} subtitle={getSubtitle()} />
       {!hasNoHistory && <HistoryFilterChips filter={filter} onChange={setFilter} />}
       {renderBody()}
     </Screen>

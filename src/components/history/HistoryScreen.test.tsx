@@ -17,7 +17,7 @@ function countEntries() {
 }
 
 async function chooseDates(from: string, to: string) {
-  await press('Choose dates', 'radio');
+  await press('Dates', 'radio');
   await fireEvent.changeText(screen.getByLabelText('From'), from);
   await fireEvent.changeText(screen.getByLabelText('To'), to);
   await press('Show draws');

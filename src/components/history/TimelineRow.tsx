@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useHasSidebar } from '@/components/tablet/useHasSidebar';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CoverImage } from '@/components/ui/CoverImage';
@@ -28,6 +29,7 @@ export function TimelineRow({ item, isSelected, onPress }: TimelineRowProps): Re
   const styles = useStyles();
   const { t } = useTranslation();
   const formats = useFormats();
+  const hasSidebar = useHasSidebar();
   const { draw, record } = item;
   const time =
     describeRecentTime(t, formats, draw.drawnAt, useNow()) ??
@@ -76,7 +78,7 @@ export function TimelineRow({ item, isSelected, onPress }: TimelineRowProps): Re
           {draw.undone && <Badge icon="undo" label={t('history.undone')} />}
         </View>
       </View>
-      <Icon name="forward" size={18} color="outline" />
+      {!hasSidebar && <Icon name="forward" size={18} color="outline" />}
     </Touchable>
   );
 }
@@ -104,6 +106,12 @@ const useStyles = createThemedStyles((colors) => ({
   faded: { opacity: 0.45 },
   texts: { flex: 1, paddingVertical: 10 },
   struck: { textDecorationLine: 'line-through' },
-  lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  lastLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
   artist: { flexShrink: 1 },
 }));

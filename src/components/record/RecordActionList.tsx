@@ -41,13 +41,14 @@ export function RecordActionList({
       renderItem={({ item: { record, detail } }) => (
         <View style={styles.row}>
           <RecordRow
-            record={record}
+            // Without the year, the artist fits on one line beside the button.
+            record={{ ...record, year: null }}
             detail={detail}
             isSelected={record.id === selectedRecordId}
             onPress={() => openRecord(record.id)}
             action={
               <Button
-                variant="secondary"
+                variant="text"
                 size="compact"
                 label={actionLabel}
                 accessibilityLabel={t('recordActions.forRecord', {

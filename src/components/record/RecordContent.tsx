@@ -1,21 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RecordLookupNotice } from '@/components/lookup/RecordLookupNotice';
 import { SourceCredit } from '@/components/lookup/SourceCredit';
-import { goBack } from '@/components/ui/BackButton';
 import { CoverBackdrop } from '@/components/ui/CoverBackdrop';
 import { DISC_OVERHANG } from '@/components/ui/CoverWithDisc';
-import { ListRow } from '@/components/ui/ListRow';
 import { useBottomPadding } from '@/components/ui/Screen';
-import { RowGroup } from '@/components/ui/Section';
 import type { VinylRecord } from '@/domain/record';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SCREEN_MARGIN, space } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { DeleteRow } from './DeleteRow';
 import { DeletionNotice } from './DeletionNotice';
 import { PlayStatistics } from './PlayStatistics';
 import { RecordControls } from './RecordControls';
@@ -24,7 +21,6 @@ import { RecordDraws } from './RecordDraws';
 import { RecordFields } from './RecordFields';
 import { RecordHeading } from './RecordHeading';
 import { RecordToolbar, TOOLBAR_HEIGHT } from './RecordToolbar';
-import { useRecordActions } from './useRecordActions';
 
 const MIN_WIDTH_FOR_DISC = 480;
 const MAX_COVER_SIZE = 300;
@@ -40,8 +36,6 @@ interface RecordContentProps {
 
 export function RecordContent({ record, isPane }: RecordContentProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { deleteRecord } = useRecordActions();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const window = useWindowDimensions();
@@ -55,10 +49,6 @@ export function RecordContent({ record, isPane }: RecordContentProps): ReactElem
   const coverSize = Math.floor(
     Math.max(MIN_COVER_SIZE, Math.min(MAX_COVER_SIZE, availableSize, window.height / 3)),
   );
-
-  async function deleteAndLeave(): Promise<void> {
-    if ((await deleteRecord(record)) && !isPane) goBack();
-  }
 
   return (
     <View style={styles.screen} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
@@ -85,16 +75,7 @@ export function RecordContent({ record, isPane }: RecordContentProps): ReactElem
               <SourceCredit record={record} />
             </View>
             <RecordDraws record={record} />
-            {!isDeleted && (
-              <RowGroup>
-                <ListRow
-                  icon="delete"
-                  color="error"
-                  label={t('recordActions.delete')}
-                  onPress={() => void deleteAndLeave()}
-                />
-              </RowGroup>
-            )}
+            {!isDeleted && <DeleteRow record={record} shouldGoBack={!isPane} />}
           </View>
         </View>
       </Animated.ScrollView>

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/Section';
 import { INDEFINITE_EXCLUSION, isExcluded } from '@/domain/exclusion';
 import type { VinylRecord } from '@/domain/record';
 import { useFormats, useNow } from '@/stores/hooks';
@@ -49,22 +49,19 @@ export function RecordControls({ record }: { record: VinylRecord }): ReactElemen
         />
       </View>
       {excludedUntil && (
-        <Notice
-          icon="excluded"
-          title={
-            excludedUntil === INDEFINITE_EXCLUSION
-              ? t('exclusions.excludedIndefinitely')
-              : t('exclusions.excludedUntil', { date: formatDate(excludedUntil, 'date') })
-          }
-          message={t('exclusions.explanation')}
-        >
-          <Button
-            variant="secondary"
-            size="compact"
-            label={t('exclusions.change')}
+        <RowGroup>
+          <ListRow
+            icon="excluded"
+            color="accent"
+            label={
+              excludedUntil === INDEFINITE_EXCLUSION
+                ? t('exclusions.excludedIndefinitely')
+                : t('exclusions.excludedUntil', { date: formatDate(excludedUntil, 'date') })
+            }
+            trailingIcon="forward"
             onPress={() => setIsSheetOpen(true)}
           />
-        </Notice>
+        </RowGroup>
       )}
       <ExclusionSheet record={record} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>

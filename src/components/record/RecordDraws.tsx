@@ -17,7 +17,7 @@ import { space } from '@/theme/layout';
 
 import { useRecordDraws } from './useRecordDraws';
 
-const ROW_HEIGHT = 64;
+const SKELETON_HEIGHT = 64;
 
 function DrawRow({ draw }: { draw: Draw }): ReactElement {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ export function RecordDraws({ record }: { record: VinylRecord }): ReactElement |
         </RowGroup>
       ) : (
         <Skeleton>
-          <SkeletonBlock width="100%" height={ROW_HEIGHT} />
+          <SkeletonBlock width="100%" height={SKELETON_HEIGHT} />
         </Skeleton>
       )}
     </Section>
@@ -78,9 +78,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
-    minHeight: ROW_HEIGHT,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.md,
   },
   texts: { flexShrink: 1 },
 });

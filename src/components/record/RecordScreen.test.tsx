@@ -3,7 +3,8 @@ import { buildDraw, buildRecord } from '@test/builders';
 import type { StoredRows } from '@test/collection';
 import { TEST_NOW } from '@test/fakes/clock';
 import { advanceTime, press, renderApp } from '@test/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { INDEFINITE_EXCLUSION } from '@/domain/exclusion';
 import type { VinylRecord } from '@/domain/record';
@@ -96,8 +97,8 @@ describe('content', () => {
     expect(screen.getAllByText('Fair · Phone')).toHaveLength(2);
   });
 
-  it('leads from an unknown id to the Crate', async () => {
-    const { getPathname } = await renderApp({ url: '/record/unknown' });
+  it.each(['crate', 'history'])('leads from an unknown id in %s to the Crate', async (tab) => {
+    const { getPathname } = await renderApp({ url: `/(tabs)/(${tab})/record/unknown` });
     expect(screen.getByRole('heading', { name: 'Record not found' })).toBeOnTheScreen();
 
     await press('Go to Crate');
@@ -160,7 +161,7 @@ describe('actions', () => {
 
   it('returns to the earlier exclusion when a change is undone', async () => {
     const { getStoredRecord } = await renderRecord({ excludedUntil: INDEFINITE_EXCLUSION });
-    await press('Change');
+    await press('Set aside indefinitely');
     await press(/^For a week/);
 
     await press('Undo');
@@ -176,6 +177,21 @@ describe('actions', () => {
 
     expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Embers' })).toBeOnTheScreen();
+  });
+
+  it('goes back one screen when Delete is pressed twice', async () => {
+    const { getPathname, stores } = await renderApp({ url: '/exclusions', records: [record] });
+    await act(() => router.push(`/record/${record.id}`));
+    const deleteButton = await screen.findByRole('button', { name: 'Delete' });
+    const pendingRead = Promise.withResolvers<void>();
+    void stores.collection.database.read(() => pendingRead.promise);
+
+    await fireEvent.press(deleteButton);
+    await fireEvent.press(deleteButton);
+    pendingRead.resolve();
+    await advanceTime();
+
+    expect(getPathname()).toBe('/exclusions');
   });
 
   it('opens the edit form', async () => {

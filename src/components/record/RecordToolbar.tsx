@@ -85,7 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
     paddingBottom: space.md,
-    pointerEvents: 'box-none',
   },
   background: {
     position: 'absolute',
@@ -93,8 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.separator,
     backgroundColor: colors.background,
-    pointerEvents: 'none',
   },
   slot: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
-  title: { flex: 1, pointerEvents: 'none' },
+  title: { flex: 1 },
 }));
