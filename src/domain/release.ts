@@ -32,6 +32,16 @@ export interface ReleaseDetails extends Release {
   coverUrl: string | null;
 }
 
+/** Adds up the discs of each medium, for example to `2 × Vinyl + CD`. */
+export function describeMedia(media: readonly { name: string; count: number }[]): string | null {
+  const counts = new Map<string, number>();
+  for (const { name, count } of media) counts.set(name, (counts.get(name) ?? 0) + count);
+  const descriptions = [...counts].map(([name, count]) =>
+    count > 1 ? `${count} × ${name}` : name,
+  );
+  return descriptions.join(' + ') || null;
+}
+
 function truncateName(name: string): string {
   const characters = [...name.trim()];
   return characters.length > MAX_NAME_LENGTH

@@ -39,6 +39,8 @@ export interface FillInQueue {
   /** Resumes a paused run, or else starts a new one. */
   startQueue: () => void;
   pauseQueue: () => void;
+  /** Forgets a finished run, so that the next visit starts from what is missing then. */
+  clearFinishedRun: () => void;
 }
 
 export function selectUncheckedRecords(
@@ -144,6 +146,10 @@ export async function loadFillInQueue(context: LookupContext): Promise<FillInQue
     activity.setState({ waitReason: null });
   }
 
+  function clearFinishedRun(): void {
+    if (progress.getState().status === 'finished') progress.setState(progressSchema.parse({}));
+  }
+
   if (progress.getState().status === 'running') void runQueue();
-  return { progress, activity, startQueue, pauseQueue };
+  return { progress, activity, startQueue, pauseQueue, clearFinishedRun };
 }

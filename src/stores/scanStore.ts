@@ -7,8 +7,8 @@ import { addRecord, deleteRecord } from '@/services/collection/recordActions';
 import type { StoreContext } from './StoreContext';
 
 export interface ScanOutcome {
-  /** `known`: the barcode was already in the crate or the wishlist. `draft`: saved offline. */
-  type: 'added' | 'known' | 'draft';
+  /** `known`: the barcode was already in the crate or the wishlist. */
+  type: 'added' | 'known';
   recordId: string;
 }
 
@@ -18,7 +18,9 @@ export interface ScanState {
   addedCount: number;
   /** Resolves to whether `barcode` still needs a lookup and the form. */
   handleBarcode: (barcode: string, kind: RecordKind) => Promise<boolean>;
-  countAddedRecord: (recordId: string, type?: 'added' | 'draft') => void;
+  countAddedRecord: (recordId: string) => void;
+  /** Resolves to whether the draft was stored. */
+  saveDraft: (barcode: string, kind: RecordKind) => Promise<boolean>;
   discardDraft: (recordId: string) => Promise<void>;
   resetScans: () => void;
 }
@@ -41,14 +43,16 @@ export function createScanStore({
         return false;
       }
       if (await services.network.isOnline()) return true;
-      await attemptWrite(async () => {
-        const draft = await addRecord(collection, { kind, barcode });
-        get().countAddedRecord(draft.id, 'draft');
-      });
+      await get().saveDraft(barcode, kind);
       return false;
     },
-    countAddedRecord(recordId, type = 'added') {
-      set({ outcome: { type, recordId }, addedCount: get().addedCount + 1 });
+    saveDraft: (barcode, kind) =>
+      attemptWrite(async () => {
+        const draft = await addRecord(collection, { kind, barcode });
+        get().countAddedRecord(draft.id);
+      }),
+    countAddedRecord(recordId) {
+      set({ outcome: { type: 'added', recordId }, addedCount: get().addedCount + 1 });
     },
     async discardDraft(recordId) {
       set({ outcome: null });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import type { VinylRecord } from '@/domain/record';
 import { getRecordFields } from '@/domain/release';
 import { useFeedback, useStores } from '@/stores/hooks';
 
-import { openRecord, returnToTabs, useAddParameters } from './addRoutes';
+import { openRecord, returnToScanner, returnToTabs, useAddParameters } from './addRoutes';
 import { LookupBanner } from './LookupBanner';
 import { useFormLookup } from './useFormLookup';
 
@@ -17,7 +16,7 @@ export function AddDetailsScreen(): ReactElement {
   const { scan } = useStores();
   const { showToast } = useFeedback();
   const parameters = useAddParameters();
-  const { kind, barcode } = parameters;
+  const { kind, barcode, artist = '', title = '', catalogNo = null } = parameters;
   const lookup = useFormLookup(parameters);
   const { release, completeSavedRecord } = lookup.selection;
 
@@ -25,7 +24,7 @@ export function AddDetailsScreen(): ReactElement {
     void completeSavedRecord(record);
     if (next === 'scanNext') {
       scan.getState().countAddedRecord(record.id);
-      router.dismissTo({ pathname: '/add', params: { kind } });
+      returnToScanner(kind);
       return;
     }
     returnToTabs();
@@ -38,8 +37,15 @@ export function AddDetailsScreen(): ReactElement {
   return (
     <NewRecordForm
       kind={kind}
-      prefill={{ ...(release && getRecordFields(release)), ...(barcode && { barcode }) }}
-      banner={barcode || release ? <LookupBanner barcode={barcode} lookup={lookup} /> : undefined}
+      prefill={{
+        ...(release ? getRecordFields(release) : { artist, title, catalogNo }),
+        ...(barcode && { barcode }),
+      }}
+      banner={
+        barcode || release ? (
+          <LookupBanner kind={kind} barcode={barcode} lookup={lookup} />
+        ) : undefined
+      }
       canScanNext
       onSaved={handleSaved}
     />

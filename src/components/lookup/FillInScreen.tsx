@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -19,6 +19,7 @@ export function FillInScreen(): ReactElement {
   const records = useCollection((snapshot) => snapshot.records);
   const missingCount = records.filter(lacksCoverOrGenres).length;
   const { status } = progress;
+  useEffect(() => fillIn.clearFinishedRun, [fillIn]);
 
   const buttons = {
     idle: { label: t('fillIn.start'), onPress: fillIn.startQueue },

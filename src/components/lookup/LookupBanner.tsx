@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import type { RecordKind } from '@/domain/record';
 
 import { MatchNotice } from './MatchNotice';
 import { NoMatchNotice } from './NoMatchNotice';
+import { SaveDraftButton } from './SaveDraftButton';
 import type { FormLookup } from './useFormLookup';
 
 interface LookupBannerProps {
+  kind: RecordKind;
   barcode?: string;
   lookup: FormLookup;
 }
 
 /** The state of the lookup, above a form that stays usable throughout. */
-export function LookupBanner({ barcode, lookup }: LookupBannerProps): ReactElement {
+export function LookupBanner({ kind, barcode, lookup }: LookupBannerProps): ReactElement {
   const { t } = useTranslation();
   const { search, selection, lookUpBarcode } = lookup;
 
@@ -41,7 +44,14 @@ export function LookupBanner({ barcode, lookup }: LookupBannerProps): ReactEleme
     );
   }
   if (search.result?.releases.length === 0) {
-    return <NoMatchNotice result={search.result} onRetry={lookUpBarcode} />;
+    const { isOffline, failures } = search.result;
+    return (
+      <NoMatchNotice result={search.result} onRetry={lookUpBarcode}>
+        {barcode && (isOffline || failures.length > 0) ? (
+          <SaveDraftButton barcode={barcode} kind={kind} />
+        ) : null}
+      </NoMatchNotice>
+    );
   }
   return (
     <Notice isBusy title={t('lookup.searching', { barcode })}>

@@ -39,9 +39,14 @@ interface ReleaseSearchResultsProps {
   kind: RecordKind;
   result: LookupResult;
   onRetry: () => void;
+  onEnterManually: () => void;
 }
 
-function NoReleasesMessage({ kind, result, onRetry }: ReleaseSearchResultsProps): ReactElement {
+function NoReleasesMessage({
+  result,
+  onRetry,
+  onEnterManually,
+}: ReleaseSearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const { announce } = useFeedback();
   const hasFailed = result.failures.length > 0;
@@ -60,11 +65,7 @@ function NoReleasesMessage({ kind, result, onRetry }: ReleaseSearchResultsProps)
         <Button label={t('common.tryAgain')} variant="secondary" size="compact" onPress={onRetry} />
       )}
       {!result.isOffline && <ConnectDiscogsButton size="compact" />}
-      <Button
-        label={t('scanner.typeItIn')}
-        variant="text"
-        onPress={() => openRecordForm({ kind })}
-      />
+      <Button label={t('scanner.typeItIn')} variant="text" onPress={onEnterManually} />
     </IllustratedMessage>
   );
 }

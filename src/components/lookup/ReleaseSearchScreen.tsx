@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { ReleaseQuery } from '@/services/lookup/LookupSource';
 import { useStores } from '@/stores/hooks';
 
-import { useAddParameters } from './addRoutes';
+import { openRecordForm, useAddParameters } from './addRoutes';
 import { IllustratedMessage } from './IllustratedMessage';
 import { ReleaseSearchForm } from './ReleaseSearchForm';
 import { ReleaseListSkeleton, ReleaseSearchResults } from './ReleaseSearchResults';
@@ -28,6 +28,12 @@ export function ReleaseSearchScreen(): ReactElement {
     if (lastQuery) void searchReleases(lastQuery);
   }
 
+  function openFormWithQuery(): void {
+    if (!lastQuery) return;
+    const { type, ...texts } = lastQuery;
+    openRecordForm({ kind, ...texts });
+  }
+
   useEffect(() => cancelSearch, [cancelSearch]);
   useDiscogsConnected(repeatSearch);
 
@@ -35,7 +41,14 @@ export function ReleaseSearchScreen(): ReactElement {
     <ScrollScreen header={<ScreenHeader title={t('releaseSearch.title')} leading="back" />}>
       <ReleaseSearchForm onSearch={startSearch} />
       {isSearching && <ReleaseListSkeleton />}
-      {result && <ReleaseSearchResults kind={kind} result={result} onRetry={repeatSearch} />}
+      {result && (
+        <ReleaseSearchResults
+          kind={kind}
+          result={result}
+          onRetry={repeatSearch}
+          onEnterManually={openFormWithQuery}
+        />
+      )}
       {!isSearching && !result && (
         <IllustratedMessage
           icon="search"

@@ -12,6 +12,8 @@ import { useStores } from '@/stores/hooks';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN, space } from '@/theme/layout';
 
 const MAX_TEXT_SCALE = 1.5;
+/** Equal sides keep the title centred, until a long label needs more. */
+const SIDE_WIDTH = 64;
 
 interface ScannerHeaderProps {
   kind: RecordKind;
@@ -54,8 +56,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: space.md,
   },
-  side: { flexGrow: 1, minWidth: 64, alignItems: 'flex-start' },
-  end: { alignItems: 'flex-end' },
-  exit: { justifyContent: 'center', minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+  side: { flexGrow: 1, alignItems: 'flex-start' },
+  end: { flexBasis: SIDE_WIDTH, alignItems: 'flex-end' },
+  exit: { justifyContent: 'center', minWidth: SIDE_WIDTH, minHeight: MIN_TARGET_SIZE },
   title: { flexShrink: 1 },
 });

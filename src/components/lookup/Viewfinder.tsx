@@ -26,7 +26,7 @@ export function Viewfinder({ header, children }: ViewfinderProps): ReactElement 
     <>
       <View style={styles.band}>
         <Scrim />
-        {header}
+        <View style={styles.header}>{header}</View>
       </View>
       <View aria-hidden style={styles.row}>
         <View style={[styles.side, styles.scrim]} />
@@ -46,7 +46,8 @@ export function Viewfinder({ header, children }: ViewfinderProps): ReactElement 
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: DARK_COLORS.background, opacity: SCRIM_OPACITY.header },
-  band: { flexGrow: 1, minHeight: MIN_BAND_HEIGHT },
+  band: { flexGrow: 1 },
+  header: { minHeight: MIN_BAND_HEIGHT },
   row: { flexDirection: 'row', pointerEvents: 'none' },
   side: { flex: 1 },
   window: { aspectRatio: FRAME_ASPECT_RATIO, overflow: 'hidden' },
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
   },
   frame: { borderWidth: 3, borderRadius: radius.card, borderColor: DARK_COLORS.accent },
   caption: {
+    minHeight: MIN_BAND_HEIGHT,
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: SCREEN_MARGIN,

@@ -8,7 +8,7 @@ import {
   parseDiscogsFormat,
   type Pressing,
 } from '@/domain/discogs';
-import type { Release } from '@/domain/release';
+import { describeMedia, type Release } from '@/domain/release';
 
 const TITLE_SEPARATOR = ' - ';
 
@@ -57,19 +57,15 @@ type CommonFields = Omit<
   'artist' | 'title' | 'genres' | 'label' | 'catalogNo' | 'barcode' | keyof Pressing
 >;
 
-function describeMedia(formats: readonly FormatBody[]): string | null {
-  const descriptions = formats
-    .filter(({ name }) => name !== 'All Media')
-    .map(({ name, qty }) => (Number(qty) > 1 ? `${qty} × ${name}` : name));
-  return [...new Set(descriptions)].join(' + ') || null;
-}
-
 function convertCommonFields(body: z.infer<typeof commonSchema>): CommonFields {
+  const media = body.formats
+    .filter(({ name }) => name !== 'All Media')
+    .map(({ name, qty }) => ({ name, count: Number(qty) || 1 }));
   return {
     source: 'fallback',
     sourceId: String(body.id),
     groupId: body.master_id ? String(body.master_id) : null,
-    mediumName: describeMedia(body.formats),
+    mediumName: describeMedia(media),
     country: body.country || null,
     editionYear: Number(body.year) || null,
     originalYear: null,

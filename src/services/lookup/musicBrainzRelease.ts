@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Medium, Pressing } from '@/domain/discogs';
 import type { RecordFormat } from '@/domain/record';
-import type { Release } from '@/domain/release';
+import { describeMedia, type Release } from '@/domain/release';
 
 const RECORD_MEDIUM_PATTERN =
   /^(?:\d+" )?(?:Vinyl|Shellac|Acetate|Flexi-disc|Phonograph record|Pathé disc|Edison Diamond Disc|VinylDisc(?: \(Vinyl side\))?)$/;
@@ -80,14 +80,6 @@ function getPressing(body: ReleaseBody, mediumNames: readonly string[]): Pressin
   };
 }
 
-function describeMedia(mediumNames: readonly string[]): string | null {
-  const descriptions = [...new Set(mediumNames)].map((name) => {
-    const count = mediumNames.filter((other) => other === name).length;
-    return count > 1 ? `${count} × ${name}` : name;
-  });
-  return descriptions.join(' + ') || null;
-}
-
 /** The most voted first, capitalised as Discogs and most collectors write them. */
 function getGenres(body: ReleaseBody): string[] {
   return [...(body['release-group']?.genres ?? []), ...body.genres]
@@ -109,7 +101,7 @@ export function convertRelease(body: ReleaseBody): Release {
     label: findName(body['label-info'].map(({ label }) => label?.name)),
     catalogNo: findName(body['label-info'].map((info) => info['catalog-number'])),
     barcode: body.barcode || null,
-    mediumName: describeMedia(mediumNames),
+    mediumName: describeMedia(mediumNames.map((name) => ({ name, count: 1 }))),
     // Codes from XA to XZ are MusicBrainz's own, for regions such as "worldwide".
     country: body.country && !body.country.startsWith('X') ? body.country : null,
     editionYear: parseYear(body.date),
