@@ -46,9 +46,11 @@ export function defineSyncedTable<Row extends { id: string }>(
   const jsonMembers = columns
     .map(({ field, column, type }) => `'${field}', ${createJsonExpression(column, type)}`)
     .join(', ');
+  // Converting each row to JSONB first saves parsing its text again for every column.
   const upsertStatement = `
+    WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
     INSERT OR REPLACE INTO ${name} (${columns.map(({ column }) => column).join(', ')}, is_pending)
-    SELECT ${columns.map(({ field }) => `value ->> '${field}'`).join(', ')}, ? FROM json_each(?)`;
+    SELECT ${columns.map((_, index) => `value ->> '$[${index}]'`).join(', ')}, ? FROM batch`;
 
   async function selectRows(
     sql: Sql,
@@ -70,8 +72,10 @@ export function defineSyncedTable<Row extends { id: string }>(
       selectRows(sql, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]),
     async upsertRows(sql, rows, origin) {
       for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
-        const batch = rows.slice(start, start + UPSERT_BATCH_SIZE);
-        await sql.runAsync(upsertStatement, [Number(origin === 'local'), JSON.stringify(batch)]);
+        const batch = rows
+          .slice(start, start + UPSERT_BATCH_SIZE)
+          .map((row) => columns.map(({ field }) => row[field as keyof Row]));
+        await sql.runAsync(upsertStatement, [JSON.stringify(batch), Number(origin === 'local')]);
       }
     },
     async deleteRowsById(sql, ids) {
