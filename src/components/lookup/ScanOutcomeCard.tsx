@@ -68,7 +68,7 @@ export function ScanOutcomeCard({ outcome, record, kind }: ScanOutcomeCardProps)
       label: t('scanner.addCopy'),
       onPress: () => openRecordForm({ kind, barcode: record.barcode ?? undefined }),
     },
-    wishlist: { label: t('scanner.moveToCrate'), onPress: () => void moveWishToCrate() },
+    wishlist: { label: t('recordActions.moveToCrate'), onPress: () => void moveWishToCrate() },
   }[status];
 
   return (

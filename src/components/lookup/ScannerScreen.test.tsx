@@ -99,7 +99,7 @@ describe('a barcode in the collection', () => {
     const { scanBarcode, getRecords } = await renderScanner(undefined, { records });
 
     await scanBarcode();
-    await press('Move to crate');
+    await press('Move to Crate');
 
     expect(getRecords()).toMatchObject([{ kind: 'crate' }]);
   });
