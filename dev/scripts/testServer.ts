@@ -26,6 +26,8 @@ export interface TestServer {
   inboxUrl: string;
   /** The code in the latest mail to `email`. Call it after `POST /auth/code` has answered. */
   readLatestCode(email: string): Promise<string>;
+  /** Makes every deletion 31 days old and waits for the server's job to purge it. */
+  purgeDeletedRecords(): Promise<void>;
   /** Stops the server and the inbox, and drops the database. */
   stop(): Promise<void>;
 }
@@ -76,7 +78,37 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     await stop();
     throw error;
   }
-  return { url, inboxUrl, readLatestCode: (email) => readLatestCode(inboxUrl, email), stop };
+  return {
+    url,
+    inboxUrl,
+    readLatestCode: (email) => readLatestCode(inboxUrl, email),
+    purgeDeletedRecords: () => purgeDeletedRecords(env),
+    stop,
+  };
+}
+
+/** The jobs run hourly and at start-up, so a second instance starts on the same database. */
+async function purgeDeletedRecords(
+  env: NodeJS.ProcessEnv & { DATABASE_URL: string },
+): Promise<void> {
+  const countDeletedRecords = (): Promise<number> =>
+    executeStatement(env.DATABASE_URL, 'SELECT FROM records WHERE deleted_at IS NOT NULL');
+  const expiredCount = await executeStatement(
+    env.DATABASE_URL,
+    `UPDATE records SET deletion_received_at = now() - interval '31 days'
+     WHERE deleted_at IS NOT NULL`,
+  );
+  if (expiredCount === 0) return;
+
+  const instance = startService('cargo', SERVER_ARGUMENTS, { ...env, BIND_ADDRESS: '127.0.0.1:0' });
+  try {
+    while ((await countDeletedRecords()) > 0) {
+      if (!isRunning(instance)) throw new Error('the server exited before its purge finished');
+      await delay(POLL_INTERVAL_MS);
+    }
+  } finally {
+    await stopService(instance);
+  }
 }
 
 async function findFreePorts(count: number): Promise<number[]> {
@@ -87,10 +119,12 @@ async function findFreePorts(count: number): Promise<number[]> {
   return ports;
 }
 
-async function executeStatement(connectionString: string, statement: string): Promise<void> {
+/** Resolves to the number of rows that `statement` returned or changed. */
+async function executeStatement(connectionString: string, statement: string): Promise<number> {
   const client = new Client({ connectionString });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  const { rowCount } = await client.query(statement).finally(() => client.end());
+  return rowCount ?? 0;
 }
 
 function startService(command: string, args: string[], env: NodeJS.ProcessEnv): Service {
