@@ -1,7 +1,7 @@
 import { createDatabase, type SqlConnection } from '@/database/Database';
 import { drawsTable } from '@/database/draws';
 import { duplicateGroupsTable } from '@/database/duplicateGroups';
-import { migrateDatabase } from '@/database/migrateDatabase';
+import { prepareDatabase } from '@/database/prepareDatabase';
 import { recordsTable } from '@/database/records';
 import type { Draw } from '@/domain/draw';
 import type { DuplicateGroup } from '@/domain/duplicateGroup';
@@ -30,7 +30,7 @@ export function createTestSources(seed = 1) {
 
 export async function createTestConnection(rows: StoredRows = {}): Promise<SqlConnection> {
   const connection = openNodeSqlite();
-  await migrateDatabase(createDatabase(connection));
+  await prepareDatabase(connection);
   await recordsTable.upsertRows(connection, rows.records ?? [], 'local');
   await drawsTable.upsertRows(connection, rows.draws ?? [], 'local');
   await duplicateGroupsTable.upsertRows(connection, rows.duplicateGroups ?? [], 'local');

@@ -1,7 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createDatabase } from '@/database/Database';
-import { migrateDatabase } from '@/database/migrateDatabase';
+import { prepareDatabase } from '@/database/prepareDatabase';
 import { loadCollection } from '@/services/collection/Collection';
 import { loadCoverLibrary } from '@/services/covers/CoverLibrary';
 
@@ -26,8 +25,7 @@ export interface Stores extends StoreContext, CrateStores, LookupStores, SyncSto
 /** Opens and migrates the database, creates every store and starts the background work. */
 export async function loadStores(base: BaseContext): Promise<Stores> {
   const { services, settings, i18n } = base;
-  const database = createDatabase(await services.openDatabase());
-  await migrateDatabase(database);
+  const database = await prepareDatabase(await services.openDatabase());
 
   const context: StoreContext = {
     ...base,
