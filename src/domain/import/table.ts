@@ -54,15 +54,16 @@ function parseLeadingRows(text: string, delimiter: string, line: number, isLast:
 /** A stray quote would take the following rows into one cell, so parsing resumes on the next line. */
 function parseChunk(text: string, start: number, delimiter: string, line: number): Chunk {
   const end = start + CHUNK_LENGTH;
-  const chunk = parseLeadingRows(text.slice(start, end), delimiter, line, end >= text.length);
-  if (chunk.length > 0) return chunk;
-
   const lineEnd = text.indexOf('\n', start) + 1 || text.length;
-  const row = {
-    line,
-    cells: [text.slice(start, Math.min(lineEnd, end)).trim()],
-    isMalformed: true,
-  };
+  const firstLine = text.slice(start, Math.min(lineEnd, end));
+
+  // Checking one line first avoids scanning a whole chunk for each of many malformed lines.
+  const { errors } = Papa.parse(firstLine, { delimiter, newline: '\n' });
+  if (!errors.some(({ code }) => code === 'InvalidQuotes')) {
+    const chunk = parseLeadingRows(text.slice(start, end), delimiter, line, end >= text.length);
+    if (chunk.length > 0) return chunk;
+  }
+  const row = { line, cells: [firstLine.trim()], isMalformed: true };
   return { rows: [row], length: lineEnd - start, lineCount: 1 };
 }
 
