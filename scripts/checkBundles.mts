@@ -39,5 +39,13 @@ for (const platform of PLATFORMS) {
   if (unexpectedPaths.length > 0) {
     throw new Error(`the ${platform} bundle holds ${unexpectedPaths.join(', ')}`);
   }
+  const hasWatchModule = sourcePaths.some((path) =>
+    path.includes('react-native-watch-connectivity'),
+  );
+  if (hasWatchModule !== (platform === 'ios')) {
+    throw new Error(
+      `the ${platform} bundle ${hasWatchModule ? 'holds' : 'lacks'} the watch module`,
+    );
+  }
   console.log(`${platform}: ${sourcePaths.length} modules, none from dev/ or test/`);
 }
