@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenDuplicateGroups } from '@/components/duplicates/useOpenDuplicateGroups';
@@ -8,7 +8,6 @@ import { useBottomPadding } from '@/components/ui/Screen';
 import type { LetterSection } from '@/domain/letterIndex';
 import type { VinylRecord } from '@/domain/record';
 import type { CrateView } from '@/stores/crateStores';
-import { useTheme } from '@/theme/useTheme';
 
 import { LetterIndex } from './LetterIndex';
 import { useListLayout } from './listLayout';
@@ -16,8 +15,8 @@ import { RecordItem } from './RecordItem';
 
 export interface RecordListProps extends RecordSelection {
   records: readonly VinylRecord[];
-  /** A new value returns the list to its top. */
-  dataKey: string;
+  /** The search that `records` is the result of. A new one returns the list to its top. */
+  query: string;
   view: CrateView;
   letterSections: readonly LetterSection[];
   getDetail?: (record: VinylRecord) => string | undefined;
@@ -25,13 +24,22 @@ export interface RecordListProps extends RecordSelection {
   onShowActions: (recordId: string) => void;
 }
 
-function getRecordId(record: VinylRecord): string {
-  return record.id;
+type Row = readonly VinylRecord[];
+
+/** Rows are laid out by flexbox, which mirrors them in a right-to-left layout. */
+function splitIntoRows(records: readonly VinylRecord[], columnCount: number): Row[] {
+  return Array.from({ length: Math.ceil(records.length / columnCount) }, (_, rowIndex) =>
+    records.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+function getRowKey(row: Row): string {
+  return row[0]?.id ?? '';
 }
 
 export function RecordList({
   records,
-  dataKey,
+  query,
   view,
   letterSections,
   selectedRecordId,
@@ -41,54 +49,68 @@ export function RecordList({
   onShowActions,
 }: RecordListProps): ReactElement {
   const listRef = useRef<LegendListRef>(null);
-  const { isRightToLeft } = useTheme();
   const paddingBottom = useBottomPadding();
   const hasLetterIndex = letterSections.length > 1;
   const layout = useListLayout(view, hasLetterIndex);
   const tileCoverSize = view === 'grid' ? layout.coverSize : null;
-  const duplicateIds = new Set(useOpenDuplicateGroups().flat().map(getRecordId));
+  const duplicateIds = new Set(
+    useOpenDuplicateGroups().flatMap((group) => group.map(({ id }) => id)),
+  );
 
-  function renderItem({ item }: { item: VinylRecord }): ReactElement {
+  useEffect(() => {
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function renderRow({ item: row }: { item: Row }): ReactElement {
     return (
-      <RecordItem
-        record={item}
-        tileCoverSize={tileCoverSize}
-        detail={getDetail?.(item)}
-        action={renderAction?.(item)}
-        isDuplicate={duplicateIds.has(item.id)}
-        isSelected={item.id === selectedRecordId}
-        onOpen={openRecord}
-        onShowActions={onShowActions}
-      />
+      <View
+        style={[view === 'grid' && styles.tiles, { paddingHorizontal: layout.paddingHorizontal }]}
+      >
+        {row.map((record, columnIndex) => (
+          <RecordItem
+            // By position, so that a recycled row updates its items instead of mounting new ones.
+            key={columnIndex}
+            record={record}
+            tileCoverSize={tileCoverSize}
+            detail={getDetail?.(record)}
+            action={renderAction?.(record)}
+            isDuplicate={duplicateIds.has(record.id)}
+            isSelected={record.id === selectedRecordId}
+            onOpen={openRecord}
+            onShowActions={onShowActions}
+          />
+        ))}
+      </View>
     );
   }
 
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, { paddingEnd: layout.endInset }]}>
       <LegendList
         key={layout.columnCount}
         ref={listRef}
-        data={records}
-        dataKey={dataKey}
-        keyExtractor={getRecordId}
-        renderItem={renderItem}
-        extraData={renderItem}
-        numColumns={layout.columnCount}
+        testID="record-list"
+        data={splitIntoRows(records, layout.columnCount)}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        extraData={renderRow}
         estimatedItemSize={layout.estimatedItemHeight}
-        rtl={isRightToLeft}
         recycleItems
         showImmediately
         showsVerticalScrollIndicator={!hasLetterIndex}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
-        contentContainerStyle={{ ...layout.padding, paddingBottom }}
+        contentContainerStyle={{ paddingBottom }}
       />
       {hasLetterIndex && (
         <LetterIndex
           sections={letterSections}
           onSelect={({ startIndex }) =>
-            void listRef.current?.scrollToIndex({ index: startIndex, animated: false })
+            void listRef.current?.scrollToIndex({
+              index: Math.floor(startIndex / layout.columnCount),
+              animated: false,
+            })
           }
         />
       )}
@@ -96,4 +118,4 @@ export function RecordList({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, tiles: { flexDirection: 'row' } });

@@ -21,7 +21,7 @@ const ANNOUNCEMENT_DELAY_MS = 800;
 
 interface SearchableRecordListProps extends Omit<
   RecordListProps,
-  'dataKey' | 'letterSections' | 'onShowActions'
+  'query' | 'letterSections' | 'onShowActions'
 > {
   /** The order that `records` is in. */
   sortOrder: SortOrder;
@@ -85,9 +85,10 @@ export function SearchableRecordList({
       {records.length > 0 && resultCount === 0 && noResults}
       {resultCount > 0 && (
         <RecordList
+          key={`${field} ${direction}`}
           {...listProps}
           records={results}
-          dataKey={`${field} ${direction} ${query}`}
+          query={query}
           letterSections={query === '' ? letterSections : []}
           onShowActions={setActionsRecordId}
         />

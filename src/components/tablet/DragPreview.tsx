@@ -13,8 +13,8 @@ import { useRecordDrag } from './RecordDragContext';
 
 const CARD_WIDTH = 200;
 const COVER_SIZE = 44;
-/** The card hangs from its leading end, so that it leaves the target's name visible. */
-const CARD_OFFSET = CARD_WIDTH / 2 - space.md;
+/** The card is beside the finger, so that it leaves the target's name visible. */
+const CARD_OFFSET = CARD_WIDTH / 2 + space.md;
 
 /** The lifted record under the finger. */
 export function DragPreview(): ReactElement | null {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncStatusLine } from '@/components/account/SyncStatusLine';
 import { useCrateSections } from '@/components/crate/useCrateSections';
 import { TABS } from '@/components/navigation/tabs';
 import { AppText } from '@/components/ui/AppText';
@@ -72,7 +73,9 @@ export function Sidebar(): ReactElement {
             />
           ))}
         </View>
-        <View style={[styles.footer, !isCompact && styles.inset]}></View>
+        <View style={[styles.footer, !isCompact && styles.inset]}>
+          <SyncStatusLine isCompact={isCompact} />
+        </View>
       </ScrollView>
     </View>
   );

@@ -3,9 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHasSidebar } from './useHasSidebar';
 
-const MIN_EXPANDED_WINDOW_WIDTH = 1000;
+const MIN_EXPANDED_WINDOW_WIDTH = 1024;
 const COMPACT_WIDTHS = { sidebar: 96, list: 320 };
-const EXPANDED_WIDTHS = { sidebar: 240, list: 372 };
+const EXPANDED_WIDTHS = { sidebar: 260, list: 380 };
 
 /** True where the sidebar must shrink to a rail, as on a tablet in portrait. */
 export function useIsSidebarCompact(): boolean {
