@@ -56,3 +56,13 @@ it('erases the token on disconnect', async () => {
   expect(services.secureStorage.values.size).toBe(0);
   expect(getDiscogs().source).toBeNull();
 });
+
+it('still reports a refused token after a restart', async () => {
+  const { stores, services } = await startTestApplication({ services: createLookupFakes() });
+  await stores.discogs.getState().connect('secret-token');
+  stores.discogs.getState().markRefused();
+
+  const restarted = await startTestApplication({ services });
+
+  expect(restarted.stores.discogs.getState().status).toBe('refused');
+});

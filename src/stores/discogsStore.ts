@@ -1,14 +1,18 @@
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getFailureReason, type FallbackSource } from '@/services/lookup/LookupSource';
 import { runWithTimeout } from '@/services/lookup/timeout';
 
+import { loadPreferenceStore } from './preferenceStore';
 import type { StoreContext } from './StoreContext';
 
 export const DISCOGS_TOKEN_KEY = 'discogsToken';
 
 // Anything else cannot be sent in a header.
 const TOKEN_PATTERN = /^[!-~]{1,200}$/;
+
+const refusalSchema = z.object({ isRefused: z.boolean().catch(false) });
 
 export type DiscogsStatus = 'disconnected' | 'connected' | 'refused';
 export type TokenError = 'refused' | 'unreachable' | 'notSaved';
@@ -30,9 +34,11 @@ export async function loadDiscogsStore({
   const { secureStorage, createFallbackSource } = services;
   // An unreadable keychain must not keep the collection from opening.
   const storedToken = await secureStorage.getItem(DISCOGS_TOKEN_KEY).catch(() => null);
+  const refusal = await loadPreferenceStore(services.preferences, 'discogsRefusal', refusalSchema);
+  const storedTokenStatus = refusal.getState().isRefused ? 'refused' : 'connected';
 
   return createStore<DiscogsState>((set) => ({
-    status: storedToken ? 'connected' : 'disconnected',
+    status: storedToken ? storedTokenStatus : 'disconnected',
     source: storedToken ? createFallbackSource(storedToken) : null,
     async connect(input) {
       const token = input.trim();
@@ -48,6 +54,7 @@ export async function loadDiscogsStore({
       } catch {
         return 'notSaved';
       }
+      refusal.setState({ isRefused: false });
       set({ status: 'connected', source });
       return null;
     },
@@ -55,6 +62,9 @@ export async function loadDiscogsStore({
       await secureStorage.removeItem(DISCOGS_TOKEN_KEY);
       set({ status: 'disconnected', source: null });
     },
-    markRefused: () => set({ status: 'refused' }),
+    markRefused() {
+      refusal.setState({ isRefused: true });
+      set({ status: 'refused' });
+    },
   }));
 }
