@@ -1,5 +1,6 @@
 import type { WatchServices } from '@/services/watch/WatchServices';
 
+/** Android has no watch app. iOS uses watchServices.ios.ts, which alone imports the watch module. */
 export function createNativeWatchServices(): WatchServices {
-  return {};
+  return { watch: null };
 }
