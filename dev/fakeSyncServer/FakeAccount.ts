@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
-import { DRAW_DEVICES, DRAW_MODES } from '@/domain/draw';
-import { DUPLICATE_STATUSES } from '@/domain/duplicateGroup';
-import { drawFiltersSchema } from '@/domain/filters';
-import { createRecordSchema, getMaxYear, timestampSchema } from '@/domain/recordSchema';
+import { createRecordSchema, getMaxYear } from '@/domain/recordSchema';
 import { getNextTimestamp, type Clock, type Timestamp } from '@/domain/time';
+import { backupSchema } from '@/services/backup/backupSchema';
 import type {
   ApiSchemas,
   PullPage,
@@ -17,23 +15,7 @@ import type {
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 const EPOCH = new Date(0).toISOString();
 
-const drawSchema = z.object({
-  id: z.guid(),
-  recordId: z.guid(),
-  mode: z.enum(DRAW_MODES),
-  filterSnapshot: drawFiltersSchema,
-  drawnAt: timestampSchema,
-  sequence: z.int().min(0),
-  undone: z.boolean(),
-  device: z.enum(DRAW_DEVICES),
-});
-
-const groupSchema = z.object({
-  id: z.guid(),
-  recordIds: z.array(z.guid()).min(2),
-  status: z.enum(DUPLICATE_STATUSES),
-  resolvedAt: timestampSchema,
-});
+const { draws: drawsSchema, duplicateGroups: groupsSchema } = backupSchema.shape;
 
 type FakeTable<Row> = Map<string, { row: Row; changedAt: Timestamp }>;
 
@@ -50,14 +32,14 @@ export interface FakeAccount {
 function validateRows<Row extends { id: string }>(
   table: TableName,
   rows: Row[],
-  schema: z.ZodType,
+  tableSchema: z.ZodType,
   rejected: Rejection[],
 ): Row[] {
   const seenIds = new Set<string>();
   return rows.filter((row) => {
-    const issue = schema.safeParse(row).error?.issues[0];
+    const issue = tableSchema.safeParse([row]).error?.issues[0];
     const { id } = row;
-    if (issue) rejected.push({ table, id, reason: 'invalidField', field: String(issue.path[0]) });
+    if (issue) rejected.push({ table, id, reason: 'invalidField', field: String(issue.path[1]) });
     else if (seenIds.has(id)) rejected.push({ table, id, reason: 'duplicateId', field: null });
     else return seenIds.add(id);
     return false;
@@ -73,9 +55,9 @@ export function createFakeAccount(clock: Clock, onChange: () => void): FakeAccou
   const schemasByYear = new Map<number, z.ZodType>();
   let lastChangedAt = EPOCH;
 
-  function getRecordSchema(): z.ZodType {
+  function getRecordsSchema(): z.ZodType {
     const year = getMaxYear(clock());
-    const schema = schemasByYear.get(year) ?? createRecordSchema(clock());
+    const schema = schemasByYear.get(year) ?? z.array(createRecordSchema(clock()));
     schemasByYear.set(year, schema);
     return schema;
   }
@@ -106,7 +88,7 @@ export function createFakeAccount(clock: Clock, onChange: () => void): FakeAccou
       });
     }
 
-    const validRecords = validateRows('records', request.records, getRecordSchema(), rejected);
+    const validRecords = validateRows('records', request.records, getRecordsSchema(), rejected);
     const superseded = {
       purgedRecordIds: validRecords.map(({ id }) => id).filter((id) => tombstones.has(id)),
       records: upsertRows(records, validRecords, (incoming, stored) => {
@@ -120,7 +102,7 @@ export function createFakeAccount(clock: Clock, onChange: () => void): FakeAccou
       }),
       draws: upsertRows(
         draws,
-        validateRows('draws', request.draws, drawSchema, rejected),
+        validateRows('draws', request.draws, drawsSchema, rejected),
         (incoming, stored) => {
           if (!stored) return incoming;
           return incoming.undone && !stored.undone ? { ...stored, undone: true } : null;
@@ -128,7 +110,7 @@ export function createFakeAccount(clock: Clock, onChange: () => void): FakeAccou
       ),
       duplicateGroups: upsertRows(
         groups,
-        validateRows('duplicateGroups', request.duplicateGroups, groupSchema, rejected),
+        validateRows('duplicateGroups', request.duplicateGroups, groupsSchema, rejected),
         (incoming, stored) =>
           !stored || incoming.resolvedAt > stored.resolvedAt ? incoming : null,
       ),

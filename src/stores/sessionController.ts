@@ -63,7 +63,7 @@ export async function loadSessionController(
     void mutex.runExclusive(() => stopped);
     activateSession({ ...currentSession, token: null });
     saveSession();
-    feedback.getState().showToast({ message: i18n.t('account.expiredToast') });
+    feedback.getState().showToast({ message: i18n.t('account.expiredToast'), isError: true });
   }
 
   function startSyncing(activeTransport: Transport, initialToken: string): SyncSession {

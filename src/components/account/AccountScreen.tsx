@@ -22,7 +22,7 @@ export function AccountScreen(): ReactElement {
     <ScrollScreen header={<ScreenHeader title={t('account.title')} leading="back" />}>
       {status === 'signedIn' ? (
         <RowGroup>
-          <ListRow label={t('account.signedInAs')} value={email ?? undefined} />
+          <ListRow icon="mail" label={t('account.signedInAs')} detail={email ?? undefined} />
           <SyncStatusRow />
         </RowGroup>
       ) : (

@@ -81,6 +81,7 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps): R
       {/* No maxLength: it would cut a pasted code before its spaces are removed. */}
       <TextField
         label={t('signIn.code')}
+        hint={t('signIn.codeHint')}
         error={codeError ? t(`signIn.codeErrors.${codeError}`) : undefined}
         value={code}
         onChangeText={changeCode}

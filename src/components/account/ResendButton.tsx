@@ -1,9 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RESEND_DELAY_MS } from '@/domain/signInCode';
 import { useServices } from '@/stores/hooks';
+import { MIN_TARGET_SIZE } from '@/theme/layout';
 
 const SECOND_MS = 1000;
 
@@ -28,15 +31,26 @@ export function ResendButton({ sentTime, isBusy, onPress }: ResendButtonProps): 
     return () => clearInterval(interval);
   }, [clock, isWaiting]);
 
-  const countdown = `0:${String(remainingSeconds).padStart(2, '0')}`;
+  if (isWaiting) {
+    return (
+      <View style={styles.countdown}>
+        <AppText variant="secondary" color="textSecondary" isCentered>
+          {t('signIn.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <Button
-      label={isWaiting ? t('signIn.resendIn', { time: countdown }) : t('signIn.resend')}
+      label={t('signIn.resend')}
       variant="text"
       size="compact"
-      isDisabled={isWaiting}
       isBusy={isBusy}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
+});

@@ -20,7 +20,6 @@ export function ServerBackupSection(): ReactElement | null {
   const { showToast } = useFeedback();
   const [isConfirming, setIsConfirming] = useState(false);
   const upload = useRequest();
-  const download = useRequest();
   if (status !== 'signedIn') return null;
 
   function saveBackup(): void {
@@ -31,7 +30,7 @@ export function ServerBackupSection(): ReactElement | null {
     });
   }
 
-  const isDisabled = upload.isBusy || download.isBusy || hasBackupActivity;
+  const isDisabled = upload.isBusy || hasBackupActivity;
   return (
     <Section title={t('account.backupTitle')}>
       <RowGroup>
@@ -45,13 +44,10 @@ export function ServerBackupSection(): ReactElement | null {
           icon="cloudDownload"
           label={t('account.restoreBackup')}
           isDisabled={isDisabled}
-          onPress={() =>
-            download.runRequest(() => stores.backup.getState().openBackup(downloadBackup))
-          }
+          onPress={() => void stores.backup.getState().openBackup(downloadBackup)}
         />
       </RowGroup>
       {upload.isBusy && <Notice isBusy title={t('account.savingBackup')} />}
-      {download.isBusy && <Notice isBusy title={t('account.downloadingBackup')} />}
       <RequestErrorNotice error={upload.error} />
       <ConfirmSheet
         isOpen={isConfirming}

@@ -21,12 +21,14 @@ export function SyncStatusLine({
   const { t } = useTranslation();
   const status = useStore(useStores().account, (state) => state.status);
   const summary = useSyncSummary();
-  if (status !== 'signedIn' && status !== 'expired') return null;
+  if (status === 'unavailable') return null;
 
-  const { icon, color, title } =
-    status === 'expired'
-      ? ({ icon: 'cloudOff', color: 'error', title: t('account.signInAgain') } as const)
-      : summary;
+  const linesByStatus = {
+    signedIn: summary,
+    signedOut: { icon: 'cloudOff', color: 'textSecondary', title: t('account.signIn') },
+    expired: { icon: 'cloudOff', color: 'error', title: t('account.signInAgain') },
+  } as const;
+  const { icon, color, title } = linesByStatus[status];
   return (
     <Touchable
       aria-label={title}

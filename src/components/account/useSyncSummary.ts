@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import type { IconName } from '@/components/ui/icons';
 import type { VinylRecord } from '@/domain/record';
-import { joinFacts } from '@/i18n/recordText';
 import { describeApiError } from '@/i18n/syncText';
 import { useCollection, useFormats, useNow, useStores } from '@/stores/hooks';
 import type { ColorName } from '@/theme/colors';
@@ -60,8 +59,8 @@ export function useSyncSummary(): SyncSummary {
     return { icon: 'cloudOff', color: 'textSecondary', title: t('sync.offline'), detail };
   }
   if (activity === 'failed') {
-    const title = joinFacts([t('sync.failed'), pendingText]);
-    return { icon: 'error', color: 'error', title, detail: describeApiError(t, error) };
+    const detail = [describeApiError(t, error), pendingText].filter(Boolean).join('\n');
+    return { icon: 'error', color: 'error', title: t('sync.failed'), detail };
   }
   if (activity === 'syncing' || !syncedText) {
     const detail = progress

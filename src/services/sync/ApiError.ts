@@ -1,7 +1,8 @@
 import type { ErrorCode } from './apiTypes';
 
-/** The server's code, or the reason that the server gave none. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'unreachable' | 'timeout' | 'unexpectedResponse';
+/** The server's code, or one that the app derives from what happened to the request. */
+export type ApiErrorCode =
+  ErrorCode | 'noBackup' | 'offline' | 'unreachable' | 'timeout' | 'unexpectedResponse';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

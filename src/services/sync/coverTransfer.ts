@@ -4,15 +4,18 @@ import { hasErrorCode } from './ApiError';
 import type { ErrorCode } from './apiTypes';
 import type { SyncContext } from './SyncContext';
 
+/** The rejection reason of a record whose cover is unreadable or refused for its content. */
+export const UNUSABLE_COVER = 'unusableCover';
+
 /** Answers that a repeated upload of the same bytes would get too. */
-export const COVER_REFUSALS: ErrorCode[] = [
+const COVER_REFUSALS: ErrorCode[] = [
   'quotaExceeded',
   'payloadTooLarge',
   'unsupportedImage',
   'hashMismatch',
 ];
 
-/** Uploads the covers of `records` and resolves to the error code of each refused hash. */
+/** Uploads the covers of `records` and resolves to the rejection reason of each failed hash. */
 export async function uploadCovers(
   { api, covers, uploadedHashes }: SyncContext,
   records: readonly VinylRecord[],
@@ -21,12 +24,17 @@ export async function uploadCovers(
   for (const hash of new Set(records.flatMap((record) => record.customCoverHash ?? []))) {
     // A cover that this device lacks came from another one, which has uploaded it.
     if (uploadedHashes.has(hash) || !covers.store.getState().hashes.has(hash)) continue;
+    const bytes = await covers.readCover(hash).catch(() => null);
+    if (bytes === null) {
+      refusals.set(hash, UNUSABLE_COVER);
+      continue;
+    }
     try {
-      await api.uploadCover(hash, await covers.readCover(hash));
+      await api.uploadCover(hash, bytes);
       uploadedHashes.add(hash);
     } catch (error) {
       if (!hasErrorCode(error, ...COVER_REFUSALS)) throw error;
-      refusals.set(hash, error.code);
+      refusals.set(hash, error.code === 'quotaExceeded' ? error.code : UNUSABLE_COVER);
     }
   }
   return refusals;

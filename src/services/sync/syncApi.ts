@@ -2,7 +2,7 @@ import type { AxiosRequestConfig } from 'axios';
 
 import type { Timestamp } from '@/domain/time';
 
-import { ApiError } from './ApiError';
+import { ApiError, hasErrorCode } from './ApiError';
 import type { ApiSchemas, PullPage, PushRequest, PushResponse, VerifyResponse } from './apiTypes';
 import { createBinaryForm, createJsonForm } from './multipart';
 import { sendRequest, type Transport } from './sendRequest';
@@ -86,7 +86,10 @@ export function createSyncApi(
       callRoute('PUT', `/covers/${hash}`, createBinaryForm(bytes, hash)),
     downloadCover: (hash) => downloadFile(`/covers/${hash}`),
     uploadBackup: async (chunks) => callRoute('PUT', '/backup', await createJsonForm(chunks)),
-    downloadBackup: () => downloadFile('/backup'),
+    downloadBackup: () =>
+      downloadFile('/backup').catch((error: unknown) => {
+        throw hasErrorCode(error, 'notFound') ? new ApiError('noBackup', error.message) : error;
+      }),
     deleteSession: () => callRoute('DELETE', '/auth/session'),
     deleteAccount: () => callRoute('DELETE', '/account'),
   };
