@@ -10,9 +10,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ApplicationProvider } from '@/components/application/ApplicationProvider';
 import type { Application } from '@/stores/application';
 
-const FONTS = { SpaceGrotesk_400Regular, SpaceGrotesk_600SemiBold, SpaceGrotesk_700Bold };
+import { routes } from './routes';
 
-const routes = require.context('../app', true, /\.tsx$/);
+const FONTS = { SpaceGrotesk_400Regular, SpaceGrotesk_600SemiBold, SpaceGrotesk_700Bold };
 
 export function Root({ application }: { application: Application }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
