@@ -29,6 +29,17 @@ for (const [name, device] of Object.entries({ landscape: TABLET, portrait: PORTR
 test.describe('landscape', () => {
   test.use(TABLET);
 
+  test('a window that narrows and widens', async ({ page }) => {
+    await openApp(page, '/crate', { sample: 'small' });
+    await page.getByRole('button', { name: /^Blue Rain/ }).click();
+    await page.setViewportSize({ width: 375, height: TABLET.viewport.height });
+    await page.getByRole('button', { name: 'Back' }).waitFor();
+    await captureScreen(page, 'tablet-narrow');
+    await page.setViewportSize(TABLET.viewport);
+    await page.getByRole('searchbox').waitFor();
+    await captureScreen(page, 'tablet-widened');
+  });
+
   test('grid and a file over the cover', async ({ page }) => {
     await openApp(page, '/crate', { sample: 'small' });
     await page.getByRole('button', { name: 'Sort and view' }).click();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getPlayCount, type CollectionSnapshot } from '@/domain/collection';
 import type { VinylRecord } from '@/domain/record';
+import { createSearchIndex } from '@/domain/search';
 import { useFormats, useStores } from '@/stores/hooks';
 
 import { SearchableRecordList } from './SearchableRecordList';
@@ -37,8 +38,7 @@ export function CrateRecords({
 }: RecordSelection & { snapshot: CollectionSnapshot }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
-  // Deferred, so that the sort sheet answers a tap before the list is sorted again.
-  const { view, sortOrder } = useDeferredValue(useStore(useStores().crateSettings));
+  const { view, sortOrder } = useStore(useStores().crateSettings);
   const { field } = sortOrder;
   const playSource = field === 'playCount' ? snapshot : null;
   const records = useSortedRecords(snapshot.records, 'crate', sortOrder, playSource);
@@ -53,7 +53,7 @@ export function CrateRecords({
   return (
     <SearchableRecordList
       {...selection}
-      records={records}
+      searchIndex={createSearchIndex(records)}
       sortOrder={sortOrder}
       view={view}
       searchLabel={t('crate.search')}

@@ -12,6 +12,7 @@ import type { CrateView } from '@/stores/crateStores';
 import { LetterIndex } from './LetterIndex';
 import { useListLayout } from './listLayout';
 import { RecordItem } from './RecordItem';
+import { getRowKey, splitIntoRows, type Row } from './rows';
 
 export interface RecordListProps extends RecordSelection {
   records: readonly VinylRecord[];
@@ -22,19 +23,6 @@ export interface RecordListProps extends RecordSelection {
   getDetail?: (record: VinylRecord) => string | undefined;
   renderAction?: (record: VinylRecord) => ReactNode;
   onShowActions: (recordId: string) => void;
-}
-
-type Row = readonly VinylRecord[];
-
-/** Rows are laid out by flexbox, which mirrors them in a right-to-left layout. */
-function splitIntoRows(records: readonly VinylRecord[], columnCount: number): Row[] {
-  return Array.from({ length: Math.ceil(records.length / columnCount) }, (_, rowIndex) =>
-    records.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
-
-function getRowKey(row: Row): string {
-  return row[0]?.id ?? '';
 }
 
 export function RecordList({
@@ -89,7 +77,6 @@ export function RecordList({
       <LegendList
         key={layout.columnCount}
         ref={listRef}
-        testID="record-list"
         data={splitIntoRows(records, layout.columnCount)}
         keyExtractor={getRowKey}
         renderItem={renderRow}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +11,12 @@ import { TILE_GAP, useListLayout } from './listLayout';
 
 const ITEM_COUNT = 12;
 
-export function RecordListSkeleton({ view }: { view: CrateView }): ReactElement {
+export function RecordListSkeleton({ view }: { view: CrateView }): ReactElement | null {
   const { coverSize } = useListLayout(view, false);
+  const isFocused = useIsFocused();
+  // Native tabs mount at start-up, and one that is never opened would pulse for ever.
+  if (!isFocused) return null;
+
   const isGrid = view === 'grid';
   return (
     <Skeleton style={styles.skeleton}>

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { createLetterSections } from '@/domain/letterIndex';
-import { createSearchIndex, searchRecords } from '@/domain/search';
+import { searchRecords, type SearchIndex } from '@/domain/search';
 import { isNameField, type SortOrder } from '@/domain/sorting';
 import { useFeedback } from '@/stores/hooks';
 import { SCREEN_MARGIN, space } from '@/theme/layout';
@@ -21,9 +21,10 @@ const ANNOUNCEMENT_DELAY_MS = 800;
 
 interface SearchableRecordListProps extends Omit<
   RecordListProps,
-  'query' | 'letterSections' | 'onShowActions'
+  'records' | 'query' | 'letterSections' | 'onShowActions'
 > {
-  /** The order that `records` is in. */
+  searchIndex: SearchIndex;
+  /** The order of the records in `searchIndex`. */
   sortOrder: SortOrder;
   searchLabel: string;
   /** Shown instead of the search field and the list while there are no records. */
@@ -32,7 +33,7 @@ interface SearchableRecordListProps extends Omit<
 
 /** The body of the Crate and of the Wishlist. */
 export function SearchableRecordList({
-  records,
+  searchIndex,
   sortOrder: { field, direction },
   searchLabel,
   emptyState,
@@ -44,7 +45,7 @@ export function SearchableRecordList({
   const [actionsRecordId, setActionsRecordId] = useState<string | null>(null);
   const query = useDeferredValue(typedQuery.trim());
 
-  const searchIndex = createSearchIndex(records);
+  const { records } = searchIndex;
   const letterSections =
     isNameField(field) && records.length >= MIN_INDEXED_RECORD_COUNT
       ? createLetterSections(records, field)

@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { createSearchIndex } from '@/domain/search';
 import type { SortOrder } from '@/domain/sorting';
 
 import { MoveToCrateButton } from './MoveToCrateButton';
@@ -36,6 +37,7 @@ export function WishlistScreen(): ReactElement {
   const { t } = useTranslation();
   const allRecords = useFocusedSnapshot()?.records;
   const records = useSortedRecords(allRecords ?? [], 'wishlist', SORT_ORDER, null);
+  const searchIndex = createSearchIndex(records);
 
   return (
     <ListDetailLayout>
@@ -55,7 +57,7 @@ export function WishlistScreen(): ReactElement {
           {allRecords ? (
             <SearchableRecordList
               {...selection}
-              records={records}
+              searchIndex={searchIndex}
               sortOrder={SORT_ORDER}
               view="list"
               searchLabel={t('wishlist.search')}
