@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-import { permissions } from './src/i18n/en/core.json';
+import { permissions } from './src/i18n/locales/en.json';
 
 const APPLICATION_ID = 'app.sleevepick';
 const INK = '#090B12';
@@ -12,12 +12,25 @@ const config: ExpoConfig = {
   scheme: 'sleevepick',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    // For phones. Expo gives the iPad every orientation, and withTabletRotation covers Android.
+    infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
+  },
   android: {
     package: APPLICATION_ID,
+    // The template and the libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -26,6 +39,11 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    '@bacons/apple-targets',
+    './plugins/withBackgroundLaunch',
+    './plugins/withLegacyStorageLimit',
+    './plugins/withTabletRotation',
+    './plugins/withWatchFonts',
     './plugins/withoutScannerMetrics',
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -78,6 +78,6 @@ test('takes a dropped image as the cover and refuses another file', async ({ pag
 
   const dropImage = await dragFileOver(page, cover, path.resolve('assets/icon.png'));
   await dropImage();
-  await expect(page.getByText('Sleeve changed')).toBeVisible();
+  await expect(page.getByText('Cover changed')).toBeVisible();
   await expect(cover.locator('img')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type messages from './en';
+import type messages from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -8,8 +8,8 @@ it.each([
   ['catalogNo', 'The server didn’t accept this field: Catalogue no.'],
   ['coverUrl', 'The server didn’t accept this record.'],
   ['malformedRow', 'The server didn’t accept this record.'],
-  ['quotaExceeded', 'Your account has no room for this sleeve.'],
-  ['unusableCover', 'This sleeve couldn’t be sent.'],
+  ['quotaExceeded', 'Your account has no room for this cover.'],
+  ['unusableCover', 'This cover couldn’t be sent.'],
 ])('explains the rejection reason %s', (reason, expected) => {
   expect(describeRejection(i18n.t, reason)).toBe(expected);
 });

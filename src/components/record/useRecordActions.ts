@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RecordChanges, VinylRecord } from '@/domain/record';
 import type { Timestamp } from '@/domain/time';
 import { getRecordTitle } from '@/i18n/recordText';
-import type translations from '@/i18n/en';
+import type translations from '@/i18n/locales/en.json';
 import { deleteRecord, restoreRecord, updateRecord } from '@/services/collection/recordActions';
 import { useFeedback, useStores } from '@/stores/hooks';
 
