@@ -11,6 +11,7 @@ import {
   getHeaders,
   type TableLayout,
 } from './layout';
+import { createPressingParser } from './pressing';
 import { createRecordValidator } from './recordValidator';
 import { readTable, type TableRow } from './table';
 
@@ -60,6 +61,7 @@ export function* convertTable(
     dateOrder: detectedOrder === 'ambiguous' ? options.dateOrder : detectedOrder,
     hasSerialYears: hasSerialDates(yield* readColumn('year')),
     now,
+    parsePressing: createPressingParser(columns.dialect),
     validateRecord: createRecordValidator(now),
   };
 

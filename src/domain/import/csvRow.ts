@@ -14,7 +14,7 @@ import type { ColumnMapping, CsvDialect, ImportField } from './columns';
 import { parseTimestamp, parseYear, type DateOrder } from './dates';
 import { createExcerpt, skipRow, type DroppedValue, type RowResult } from './importResult';
 import { isRepeatedHeader } from './layout';
-import { parsePressing, parseSpeed } from './pressing';
+import { parseSpeed, type PressingParser } from './pressing';
 import type { RecordCandidate, RecordValidator } from './recordValidator';
 import type { TableRow } from './table';
 
@@ -28,6 +28,7 @@ export interface RowContext {
   dateOrder: DateOrder | null;
   hasSerialYears: boolean;
   now: Date;
+  parsePressing: PressingParser;
   validateRecord: RecordValidator;
 }
 
@@ -54,18 +55,6 @@ function isShifted({ cells }: TableRow, expectedWidth: number): boolean {
 function isTotalRow(cells: readonly string[]): boolean {
   const [label = '', ...figures] = cells.map((cell) => cell.trim());
   return /^totals?:?$/i.test(label) && figures.every((cell) => /^[\d.,\s]*$/.test(cell));
-}
-
-function cleanDiscogsNames({
-  artist,
-  label,
-  catalogNo,
-}: Record<string, string | undefined>): RecordCandidate {
-  return {
-    artist: artist && cleanDiscogsArtist(artist),
-    label: label && cleanDiscogsList(label, cleanDiscogsLabel),
-    catalogNo: catalogNo && cleanDiscogsList(catalogNo, cleanDiscogsCatalogNo),
-  };
 }
 
 export function convertRow(row: TableRow, context: RowContext): RowResult {
@@ -101,21 +90,22 @@ export function convertRow(row: TableRow, context: RowContext): RowResult {
   if (kind === 'notOwned') return skipRow(line, 'notOwned', [artist, title]);
 
   const formatText = readText('format');
-  const pressing = readValue('format', (text) => parsePressing(text, dialect));
+  const pressing = readValue('format', context.parsePressing);
   if (formatText && pressing?.medium === 'other' && !context.includesOtherMedia) {
     return skipRow(line, 'otherMedium', [artist, title, formatText]);
   }
 
-  const names = {
-    artist,
-    label: readText('label'),
-    catalogNo: readValue('catalogNo', parseCatalogNo),
-  };
+  const isDiscogs = dialect === 'discogs';
+  const label = readText('label');
+  const catalogNo = readValue('catalogNo', parseCatalogNo);
   const sourceId = readValue('releaseId', parseWholeNumber)?.toString();
   const candidate: RecordCandidate = {
-    ...(dialect === 'discogs' ? cleanDiscogsNames(names) : names),
     kind,
+    artist: isDiscogs ? cleanDiscogsArtist(artist) : artist,
     title,
+    label: isDiscogs && label ? cleanDiscogsList(label, cleanDiscogsLabel) : label,
+    catalogNo:
+      isDiscogs && catalogNo ? cleanDiscogsList(catalogNo, cleanDiscogsCatalogNo) : catalogNo,
     year: readValue('year', (text) => parseYear(text, now, context.hasSerialYears)),
     genres: readValue('genres', (text) => parseGenres(text, dialect)),
     format: formatText && (pressing?.format ?? 'other'),

@@ -26,8 +26,7 @@ function splitFreeFormat(text: string): string[][] {
     .map((segment) => segment.split(/[\s,()]+/).map((token) => token.replace(/rpm$/, ' rpm')));
 }
 
-/** Returns null when `text` names neither a medium nor a format. */
-export function parsePressing(text: string, dialect: CsvDialect): Pressing | null {
+function parsePressing(text: string, dialect: CsvDialect): Pressing | null {
   const ownFormat = RECORD_FORMATS.find((format) => format.toLowerCase() === text.toLowerCase());
   // Our export has a column for the speed, so an empty one must stay empty.
   if (ownFormat && (dialect === 'sleevepick' || ownFormat === 'other')) {
@@ -40,6 +39,18 @@ export function parsePressing(text: string, dialect: CsvDialect): Pressing | nul
   const isRecognized =
     pressing.medium !== 'unknown' || pressing.format !== 'other' || pressing.speed !== null;
   return isRecognized ? pressing : null;
+}
+
+/** Returns null when `text` names neither a medium nor a format. */
+export type PressingParser = (text: string) => Pressing | null;
+
+/** Caches its results, because a collection repeats a few formats thousands of times. */
+export function createPressingParser(dialect: CsvDialect): PressingParser {
+  const pressings = new Map<string, Pressing | null>();
+  return (text) => {
+    if (!pressings.has(text)) pressings.set(text, parsePressing(text, dialect));
+    return pressings.get(text) ?? null;
+  };
 }
 
 export function parseSpeed(text: string): RecordSpeed | null {
