@@ -15,10 +15,16 @@ export interface DevHandle {
 
 declare global {
   var sleevepick: DevHandle;
+  /** Also exists while the database is loading or has failed to open. */
+  var sleevepickSettings: Stores['settings'];
 }
 
 /** Loads the sample named by the `sample` URL parameter into an empty app, then sets the handle. */
 export async function publishDevHandle(application: Application): Promise<void> {
+  application.store.subscribe((state) => {
+    if (state.status === 'loading') globalThis.sleevepickSettings = state.base.settings;
+  });
+
   await application.started;
   const state = application.store.getState();
   if (state.status !== 'ready') return;

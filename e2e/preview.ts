@@ -24,7 +24,12 @@ export async function visitApp(page: Page, path = '/', parameters: PreviewParame
   });
   // Fast Refresh would reload the page in the middle of a test when a file is saved.
   await page.routeWebSocket(/\/(hot|message)\b/, () => {});
-  const query = new URLSearchParams({ panel: 'hidden', ...parameters });
+  const isRightToLeft = base.info().project.name === 'right-to-left';
+  const query = new URLSearchParams({
+    panel: 'hidden',
+    ...(isRightToLeft && { direction: 'rtl' }),
+    ...parameters,
+  });
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
 }
 

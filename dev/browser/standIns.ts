@@ -13,7 +13,7 @@ const DIRECTION_KEY = 'layoutDirection';
 const MIN_TABLET_SIZE = 600;
 
 export const browserDirection =
-  (globalThis.localStorage?.getItem(DIRECTION_KEY) ?? getUrlParameter('direction')) === 'rtl'
+  (getUrlParameter('direction') ?? globalThis.localStorage?.getItem(DIRECTION_KEY)) === 'rtl'
     ? 'rtl'
     : 'ltr';
 
