@@ -6,6 +6,8 @@
 export interface FileForm {
   data: ArrayBuffer | Blob;
   headers: { 'Content-Type': string };
+  /** axios does not recognise React Native's Blob, and would send it as JSON. */
+  transformRequest: [];
 }
 
 /** JSON escapes every carriage return, so it cannot contain the CRLF that precedes a boundary. */
@@ -27,7 +29,7 @@ export function createBinaryForm(bytes: Uint8Array, hash: string): FileForm {
   body.set(encoder.encode(prefix));
   body.set(bytes, prefix.length);
   body.set(encoder.encode(suffix), prefix.length + bytes.length);
-  return { data: body.buffer, headers: { 'Content-Type': type } };
+  return { data: body.buffer, headers: { 'Content-Type': type }, transformRequest: [] };
 }
 
 /** Each chunk becomes a Blob at once, which keeps the file out of the JavaScript heap. */
@@ -39,5 +41,6 @@ export async function createJsonForm(chunks: AsyncIterable<Uint8Array>): Promise
   return {
     data: new Blob([prefix, ...blobs, suffix], { type }),
     headers: { 'Content-Type': type },
+    transformRequest: [],
   };
 }

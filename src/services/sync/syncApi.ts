@@ -55,7 +55,7 @@ export function createSyncApi(
   async function callRoute<Body = void>(
     method: string,
     url: string,
-    config: Pick<AxiosRequestConfig, 'data' | 'headers' | 'params' | 'responseType'> = {},
+    config: Omit<AxiosRequestConfig, 'signal'> = {},
   ): Promise<Body> {
     const headers = { ...config.headers, Authorization: `Bearer ${credentials.getToken()}` };
     const response = await sendRequest<Body>(
