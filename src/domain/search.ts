@@ -32,6 +32,14 @@ function splitQuery(query: string): string[] {
   return foldText(query).split(' ').filter(Boolean);
 }
 
+/** A loop, because `every` would allocate a closure for each record on each keystroke. */
+function containsAllWords(text: string, words: readonly string[]): boolean {
+  for (let index = 0; index < words.length; index += 1) {
+    if (!text.includes(words[index] ?? '')) return false;
+  }
+  return true;
+}
+
 /** Returns the records that contain every word of `query`, in the order of the index. */
 export function searchRecords(
   { records, texts }: SearchIndex,
@@ -43,8 +51,6 @@ export function searchRecords(
 
   return records.filter((_, index) => {
     const text = texts[index] ?? '';
-    return (
-      words.every((word) => text.includes(word)) || (barcode !== null && text.includes(barcode))
-    );
+    return containsAllWords(text, words) || (barcode !== null && text.includes(barcode));
   });
 }
