@@ -19,6 +19,8 @@ export interface TestServerOptions {
   corsOrigins?: string[];
   /** Defaults to a free port. */
   port?: number;
+  /** Runs the optimised build, for benchmarks. */
+  isRelease?: boolean;
 }
 
 export interface TestServer {
@@ -62,7 +64,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   await executeStatement(getDatabaseUrl('postgres'), `CREATE DATABASE ${databaseName}`);
   const inbox = startService(process.execPath, [MAILDEV_SCRIPT], env);
-  const server = startService('cargo', SERVER_ARGUMENTS, env);
+  const profileArguments = options.isRelease ? ['--release'] : [];
+  const server = startService('cargo', [...SERVER_ARGUMENTS, ...profileArguments], env);
   const stop = async (): Promise<void> => {
     await Promise.all([inbox, server].map(stopService));
     const statement = `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`;
