@@ -46,5 +46,5 @@ it('shows the saved record in the Crate', async () => {
   await press('Save');
 
   expect(getPathname()).toBe('/crate');
-  expect(screen.getByRole('button', { name: /^Low Orbit by Basalt/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Low Orbit, Basalt/ })).toBeOnTheScreen();
 });
