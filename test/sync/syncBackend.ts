@@ -5,7 +5,7 @@ import { requestCode, verifyCode } from '@/services/sync/syncApi';
 import type { SyncServer } from '@/services/sync/SyncServices';
 
 import { FAKE_SIGN_IN_CODE } from '../../dev/fakeSyncServer/fakeSignIn';
-import { startTestServer } from '../../dev/scripts/testServer';
+import { startTestServer, type TestServerOptions } from '../../dev/scripts/testServer';
 import { createFakeClock, DAY_MS } from '../fakes/clock';
 import { createFakeNetwork } from '../fakes/network';
 import { createTestSyncServer } from '../services/syncServices';
@@ -36,8 +36,8 @@ export function createFakeBackend() {
   } satisfies SyncBackend;
 }
 
-export async function startRealBackend(): Promise<SyncBackend> {
-  const { url, readLatestCode, purgeDeletedRecords, stop } = await startTestServer();
+export async function startRealBackend(options?: TestServerOptions): Promise<SyncBackend> {
+  const { url, readLatestCode, purgeDeletedRecords, stop } = await startTestServer(options);
   return { server: createSyncServer(url), readCode: readLatestCode, purgeDeletedRecords, stop };
 }
 
