@@ -41,11 +41,13 @@ const config: ExpoConfig = {
     'expo-router',
     '@bacons/apple-targets',
     './plugins/withBackgroundLaunch',
+    './plugins/withBackupRules',
     './plugins/withLegacyStorageLimit',
     './plugins/withTabletRotation',
     './plugins/withWatchFonts',
     './plugins/withoutScannerMetrics',
-    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-camera',
       {
