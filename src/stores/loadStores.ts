@@ -45,6 +45,9 @@ export async function loadStores(base: BaseContext): Promise<Stores> {
     backup: createBackupStore({ ...context, ...syncStores }),
   };
 
+  context.time.subscribe((time, previous) => {
+    if (time.foregroundCount !== previous.foregroundCount) base.locale.getState().refreshLocale();
+  });
   startRecordPurge(context);
   startCoverCleanup(context);
   startWatchCompanion(context);

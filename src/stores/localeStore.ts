@@ -13,11 +13,18 @@ import type { Localization } from '@/services/Services';
 
 import type { Settings } from './settingsStore';
 
-export interface LocaleState {
+interface LocaleSelection {
   language: Language;
+  /** The BCP 47 tag for dates and numbers: `language`, or the device's regional variant of it. */
+  localeTag: string;
+}
+
+export interface LocaleState extends LocaleSelection {
   formats: Formats;
   /** True when the language reads in the other direction than the app started with. */
   isReloadNeeded: boolean;
+  /** Reads the device's languages again. Android can change them without restarting the app. */
+  refreshLocale: () => void;
 }
 
 /** Keeps i18next, the formats and the next start's layout direction on the language in use. */
@@ -26,22 +33,35 @@ export function createLocaleStore(
   settings: StoreApi<Settings>,
   i18n: I18n,
 ): StoreApi<LocaleState> {
-  function applyLanguage(): LocaleState {
+  function resolveSelection(): LocaleSelection {
     const deviceTags = localization.getLanguageTags();
     const language = settings.getState().language ?? resolveLanguage(deviceTags);
+    return { language, localeTag: resolveLocale(language, deviceTags) };
+  }
+
+  function applySelection({ language, localeTag }: LocaleSelection): LocaleState {
     const isRightToLeft = isRightToLeftLanguage(language);
     activateLanguage(i18n, language);
     localization.setRightToLeft(isRightToLeft);
     return {
       language,
-      formats: createFormats(language, resolveLocale(language, deviceTags)),
+      localeTag,
+      formats: createFormats(language, localeTag),
       isReloadNeeded: isRightToLeft !== localization.isRightToLeft,
+      refreshLocale,
     };
   }
 
-  const store = createStore<LocaleState>(applyLanguage);
+  function refreshLocale(): void {
+    const selection = resolveSelection();
+    if (selection.localeTag !== store.getState().localeTag) {
+      store.setState(applySelection(selection));
+    }
+  }
+
+  const store = createStore<LocaleState>(() => applySelection(resolveSelection()));
   settings.subscribe((current, previous) => {
-    if (current.language !== previous.language) store.setState(applyLanguage());
+    if (current.language !== previous.language) refreshLocale();
   });
   return store;
 }
