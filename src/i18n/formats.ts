@@ -27,15 +27,25 @@ export interface Formats {
   formatNumber(value: number): string;
 }
 
+/**
+ * History groups by Gregorian month, which is not the default in th-TH or ar-SA. Hermes on iOS
+ * ignores `calendar: 'gregory'` as an option, so the calendar goes in the tag.
+ */
+function addGregorianCalendar(locale: string): string {
+  const [baseName, ...keywords] = locale.split('-u-');
+  return [baseName, 'u-ca-gregory', ...keywords].join('-');
+}
+
 export function createFormats(language: Language, locale: string): Formats {
   const { dateLocale } = LANGUAGE_LOADERS[language]();
   const numberFormat = new Intl.NumberFormat(locale);
+  const calendarLocale = addGregorianCalendar(locale);
   // Creating a format is slow on Hermes, and a list needs one for each row.
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
   return {
     formatDate(date, style) {
-      dateFormats[style] ??= new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
+      dateFormats[style] ??= new Intl.DateTimeFormat(calendarLocale, DATE_STYLES[style]);
       return dateFormats[style].format(new Date(date));
     },
     formatTimeAgo(date, now) {
