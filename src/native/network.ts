@@ -14,7 +14,14 @@ function isConnected(state: State): boolean {
 export const network: NetworkState = {
   isOnline: async () => isConnected(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
+    let previousKey: string | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state on each change of capabilities, such as the bandwidth estimate.
+      const key = [state.type, state.isConnected, state.isInternetReachable].join();
+      if (key === previousKey) return;
+      previousKey = key;
+      listener(isConnected(state));
+    });
     return () => subscription.remove();
   },
 };
