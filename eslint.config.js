@@ -34,10 +34,13 @@ function restrictLayer(layer, index) {
 
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
-  ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map((property) => ({
-    object: 'Intl',
-    property,
-  })),
+  { object: 'Array', property: 'fromAsync' },
+  ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'].map(
+    (property) => ({
+      object: 'Intl',
+      property,
+    }),
+  ),
 ].map((api) => ({ ...api, message: "Hermes, the phone's JavaScript engine, lacks it." }));
 
 module.exports = defineConfig([
