@@ -34,9 +34,21 @@ function interceptEscapeKey(handler: () => void): () => void {
   return () => window.removeEventListener('keydown', handleKey);
 }
 
+/**
+ * A phone keeps the layout of a covered screen, but the router's web stack sets `display: none`.
+ * A list there would measure each row as 0 high and mount rows until React throws.
+ */
+function preserveCoveredScreenLayout(): void {
+  const style = document.createElement('style');
+  style.textContent =
+    '[inert][style*="display: none"] { display: flex !important; visibility: hidden; }';
+  document.head.append(style);
+}
+
 /** Replaces the device services that the browser lacks. */
 export function createBrowserStandIns(): Partial<PlatformServices> {
   document.documentElement.dir = browserDirection;
+  preserveCoveredScreenLayout();
   return {
     openDatabase: () => openDatabaseAsync(DATABASE_NAME),
     secureStorage: AsyncStorage,
