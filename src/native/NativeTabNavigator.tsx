@@ -19,15 +19,15 @@ const SELECTED_SYMBOLS: Record<(typeof TABS)[number]['name'], SFSymbol> = {
 
 export function NativeTabNavigator({ isBarHidden }: { isBarHidden: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isRightToLeft } = useTheme();
   const insets = useSafeAreaInsets();
   // Screens pad themselves by the bottom inset. On iOS each tab measures its own, which includes
-  // the bar. Android lays screens out above the bar, so none is left.
+  // the bar. Android lays screens out above its bars, so none is left. That also holds while the
+  // tab bar is hidden, because changing `disableAutomaticContentInsets` remounts every tab there.
   const isAndroid = Platform.OS === 'android';
-  const isLaidOutAboveBar = isAndroid && !isBarHidden;
 
   return (
-    <SafeAreaInsetsContext value={isLaidOutAboveBar ? { ...insets, bottom: 0 } : insets}>
+    <SafeAreaInsetsContext value={isAndroid ? { ...insets, bottom: 0 } : insets}>
       <NativeTabs
         hidden={isBarHidden}
         disableTransparentOnScrollEdge
@@ -35,13 +35,11 @@ export function NativeTabNavigator({ isBarHidden }: { isBarHidden: boolean }): R
         tintColor={colors.accent}
         backgroundColor={isAndroid ? colors.surface : undefined}
         indicatorColor={colors.surfaceRaised}
+        // On iOS the bar would follow the system's language, not the one chosen in the app.
+        unstable_nativeProps={{ direction: isRightToLeft ? 'rtl' : 'ltr' }}
       >
         {TABS.map(({ name, route, icon }) => (
-          <NativeTabs.Trigger
-            key={name}
-            name={route}
-            disableAutomaticContentInsets={!isLaidOutAboveBar}
-          >
+          <NativeTabs.Trigger key={name} name={route} disableAutomaticContentInsets={!isAndroid}>
             <NativeTabs.Trigger.Icon
               sf={{ default: ICONS[icon][0], selected: SELECTED_SYMBOLS[name] }}
               md={ICONS[icon][1]}

@@ -61,7 +61,9 @@ export function createNativePlatformServices(): PlatformServices {
     secureStorage,
     playHaptic,
     screenReader: {
-      announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+      // Queued, because VoiceOver drops an announcement that other speech interrupts.
+      announce: (message) =>
+        AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
       focus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
     },
     interceptBackButton,
