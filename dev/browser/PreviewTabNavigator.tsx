@@ -37,7 +37,13 @@ function TabBar(props: BottomTabBarProps & { bottom: number }): ReactElement {
             }}
           >
             <Icon name={icon} size={24} color={color} />
-            <AppText variant="smallLabel" color={color} numberOfLines={1} style={styles.label}>
+            <AppText
+              variant="smallLabel"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={styles.label}
+            >
               {t(`tabs.${name}`)}
             </AppText>
           </Touchable>
@@ -47,7 +53,10 @@ function TabBar(props: BottomTabBarProps & { bottom: number }): ReactElement {
   );
 }
 
-/** Stands in for the native tab bar. As on iOS, the bar floats and is part of the bottom inset. */
+/**
+ * Stands in for the native tab bar. As on iOS, the bar floats, is part of the bottom inset and
+ * keeps its text size.
+ */
 export function PreviewTabNavigator({ isBarHidden }: { isBarHidden: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   const barBottom = Math.max(insets.bottom - space.md, space.sm);

@@ -25,7 +25,7 @@ test('scans a stack of records into the crate', async ({ page }) => {
   await expect(title).toHaveValue('Riverside Dub');
   await getButton(page, 'Save').click();
 
-  for (const name of [/^Low Orbit by/, /^Night Ferry by/, /^Riverside Dub by/]) {
+  for (const name of [/^Low Orbit, /, /^Night Ferry, /, /^Riverside Dub, /]) {
     await expect(getButton(page, name)).toBeVisible();
   }
 });

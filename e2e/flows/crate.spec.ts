@@ -10,7 +10,7 @@ test('jumps to a letter, searches, and returns to the top of a new order', async
     buildRecords(20, { artist: `${letter}${letter} Band` }),
   );
   await storeRows(page, { records });
-  const getTiles = (artist: string) => page.getByRole('button', { name: `by ${artist}` });
+  const getTiles = (artist: string) => page.getByRole('button', { name: `, ${artist}` });
   const getVisibleTileCount = (artist: string) =>
     getTiles(artist).evaluateAll(
       (tiles) =>

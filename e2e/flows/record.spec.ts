@@ -2,7 +2,7 @@ import { buildDraw, buildRecord } from '../../test/builders';
 import { expect, openApp, storeRows, test } from '../preview';
 
 const record = buildRecord({ artist: 'Cinder Choir', title: 'Embers' });
-const RECORD_NAME = /^Embers by Cinder Choir/;
+const RECORD_NAME = /^Embers, Cinder Choir/;
 
 test('excludes a record from History and clears the exclusion', async ({ page }) => {
   await openApp(page, '/history');

@@ -14,7 +14,7 @@ test.use(TABLET);
 async function openCrate(page: Page, direction = 'ltr') {
   await openApp(page, '/crate', { direction });
   await storeRows(page, { records: [record] });
-  return page.getByRole('button', { name: /^Embers by Cinder Choir/ });
+  return page.getByRole('button', { name: /^Embers, Cinder Choir/ });
 }
 
 for (const direction of ['ltr', 'rtl']) {
@@ -57,7 +57,7 @@ test('changes nothing when a row is dropped outside a target', async ({ page }) 
   await page.mouse.up();
 
   await expect(page.getByTestId('drag-preview')).toBeHidden();
-  await expect(row).toHaveAccessibleName('Embers by Cinder Choir');
+  await expect(row).toHaveAccessibleName('Embers, Cinder Choir');
   await expect(page.getByRole('status')).toBeHidden();
 });
 

@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import type { Language } from '@/i18n/languages';
 
-import { findAxeViolations } from '../accessibility';
+import { findAxeViolations, findSmallControls } from '../accessibility';
 
 const SETTLE_DELAY_MS = 600;
 
@@ -40,6 +40,7 @@ export async function captureScreen(page: Page, name: string) {
     case 'right-to-left':
       return captureLanguages(page, name, ['ar']);
     case 'axe':
+      expect.soft(await findSmallControls(page), name).toEqual([]);
       return forEachColorScheme(page, async (colorScheme) =>
         expect.soft(await findAxeViolations(page), `${name}-${colorScheme}`).toEqual([]),
       );

@@ -62,7 +62,7 @@ test('sheets', async ({ page }) => {
   await page.getByRole('button', { name: 'More' }).click();
   await captureScreen(page, 'crate-menu');
   await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: / by / }).first().click({ delay: 800 });
+  await page.getByRole('button', { name: /, / }).first().click({ delay: 800 });
   await captureScreen(page, 'crate-actions');
 });
 

@@ -63,7 +63,7 @@ test('other states of a record', async ({ page }) => {
 test('menu of a long press', async ({ page }) => {
   await openApp(page, '/crate');
   await storeRows(page, { records: [record] });
-  await page.getByRole('button', { name: /^Embers by/ }).click({ delay: 900 });
+  await page.getByRole('button', { name: /^Embers, / }).click({ delay: 900 });
   await captureScreen(page, 'record-menu');
 });
 

@@ -12,7 +12,7 @@ for (const [name, device] of Object.entries({ landscape: TABLET, portrait: PORTR
     test('split views and a drag', async ({ page }) => {
       await openApp(page, '/crate', { sample: 'small' });
       await captureScreen(page, `tablet-nothing-selected-${name}`);
-      const rows = page.getByRole('button', { name: / by / });
+      const rows = page.getByRole('button', { name: /, / });
       await rows.nth(2).click();
       await captureScreen(page, `tablet-crate-${name}`);
       await holdRecord(page, rows.nth(5));
@@ -45,7 +45,7 @@ test.describe('landscape', () => {
     await page.getByRole('button', { name: 'Sort and view' }).click();
     await page.getByRole('radio', { name: 'Grid' }).click();
     await page.getByRole('button', { name: 'Close' }).click();
-    await page.getByRole('button', { name: / by / }).nth(4).click();
+    await page.getByRole('button', { name: /, / }).nth(4).click();
     const drop = await dragFileOver(
       page,
       page.getByTestId('file-drop-view'),

@@ -2,9 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { FontScaleContext } from '@/components/ui/fontScale';
 import { LANGUAGES } from '@/i18n/languages';
 import type { BaseContext } from '@/stores/StoreContext';
 import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
@@ -18,6 +19,7 @@ interface AppearanceProviderProps {
 /** Provides the language and the theme, and keeps the system bars in step with them. */
 export function AppearanceProvider({ base, children }: AppearanceProviderProps): ReactElement {
   const isDark = useColorScheme() === 'dark';
+  const { fontScale } = useWindowDimensions();
   const language = useStore(base.locale, (state) => state.language);
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const theme: Theme = {
@@ -35,7 +37,7 @@ export function AppearanceProvider({ base, children }: AppearanceProviderProps):
     <I18nextProvider i18n={base.i18n}>
       <ThemeContext value={theme}>
         <StatusBar style="auto" />
-        {children}
+        <FontScaleContext value={fontScale}>{children}</FontScaleContext>
       </ThemeContext>
     </I18nextProvider>
   );

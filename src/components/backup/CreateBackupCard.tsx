@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,16 +15,23 @@ import { describeBackupError, getCountLabel } from './backupText';
 import { useCollectionSummary } from './useCollectionSummary';
 
 const TILE_FIELDS = ['crateCount', 'wishlistCount', 'drawCount', 'coverCount'] as const;
+/** At the default text size. Larger text widens the tiles until each has a row. */
+const MIN_TILE_WIDTH = 110;
 
 function CountTiles(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormats();
+  const { fontScale } = useWindowDimensions();
   const summary = useCollectionSummary();
   return (
     <View style={styles.tiles}>
       {TILE_FIELDS.map((field) => (
-        <View key={field} accessible style={styles.tile}>
+        <View
+          key={field}
+          accessible
+          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+        >
           <AppText variant="overline" color="textSecondary">
             {getCountLabel(t, field)}
           </AppText>
@@ -83,7 +90,8 @@ const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: '45%',
+    flexShrink: 1,
+    minWidth: '45%',
     justifyContent: 'space-between',
     gap: 2,
     paddingHorizontal: space.lg,

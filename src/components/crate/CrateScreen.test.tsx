@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { INDEFINITE_EXCLUSION } from '@/domain/exclusion';
 import { buildDraw, buildRecord, buildRecords } from '@test/builders';
@@ -16,7 +17,7 @@ function renderCrate(options: Parameters<typeof renderApp>[0] = { records }) {
 
 function getLabels() {
   return screen
-    .queryAllByRole('button', { name: / by / })
+    .queryAllByRole('button', { name: /, / })
     .map((item) => item.props.accessibilityLabel);
 }
 
@@ -39,9 +40,9 @@ describe('the list', () => {
     await renderCrate({ records: [...records, wished, deleted] });
 
     expect(getLabels()).toEqual([
-      'Orbit by The Basalts',
-      'Embers by Cinder Choir',
-      'Minuit by Écho Fauve',
+      'Orbit, The Basalts',
+      'Embers, Cinder Choir',
+      'Minuit, Écho Fauve',
     ]);
   });
 
@@ -54,19 +55,19 @@ describe('the list', () => {
   it('opens a record', async () => {
     const { getPathname } = await renderCrate();
 
-    await press('Embers by Cinder Choir');
+    await press('Embers, Cinder Choir');
 
     expect(getPathname()).toBe(`/record/${embers.id}`);
   });
 
   it('shows a change made on the record after going back', async () => {
     await renderCrate();
-    await press('Embers by Cinder Choir');
+    await press('Embers, Cinder Choir');
     await press('Favourite', 'switch');
 
     await press('Back');
 
-    expect(getLabels()).toContain('Embers by Cinder Choir, Favourite');
+    expect(getLabels()).toContain('Embers, Cinder Choir, Favourite');
   });
 
   it.each(['Add a record', 'Add your first record'])('leads to Add from "%s"', async (name) => {
@@ -101,7 +102,7 @@ describe('badges', () => {
   it('has none for an exclusion that has ended', async () => {
     await renderCrate({ records: [{ ...embers, excludedUntil: '2020-01-01T00:00:00.000Z' }] });
 
-    expect(getLabels()).toEqual(['Embers by Cinder Choir']);
+    expect(getLabels()).toEqual(['Embers, Cinder Choir']);
   });
 });
 
@@ -111,7 +112,7 @@ describe('search', () => {
 
     await search('echo');
 
-    expect(getLabels()).toEqual(['Minuit by Écho Fauve']);
+    expect(getLabels()).toEqual(['Minuit, Écho Fauve']);
   });
 
   it('announces the number of matches', async () => {
@@ -143,9 +144,9 @@ describe('sorting', () => {
     await chooseSortOptions('Play count');
 
     expect(getLabels()).toEqual([
-      'Minuit by Écho Fauve, 2 plays',
-      'Orbit by The Basalts, 1 play',
-      'Embers by Cinder Choir, 0 plays',
+      'Minuit, Écho Fauve, 2 plays',
+      'Orbit, The Basalts, 1 play',
+      'Embers, Cinder Choir, 0 plays',
     ]);
   });
 
@@ -157,9 +158,9 @@ describe('sorting', () => {
     await renderCrate({ services });
 
     expect(getLabels()).toEqual([
-      'Orbit by The Basalts, 2019',
-      'Minuit by Écho Fauve, 2008',
-      'Embers by Cinder Choir, 1969',
+      'Orbit, The Basalts, 2019',
+      'Minuit, Écho Fauve, 2008',
+      'Embers, Cinder Choir, 1969',
     ]);
   });
 });
@@ -187,13 +188,23 @@ describe('the letter index', () => {
 });
 
 describe('menus', () => {
+  it('dismisses the keyboard, which would cover the sheet', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderCrate();
+
+    await press('Sort and view');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+    dismissKeyboard.mockRestore();
+  });
+
   it('offers the actions of a record on a long press', async () => {
     await renderCrate();
     await fireEvent(screen.getByRole('button', { name: /^Embers/ }), 'longPress');
 
     await press('Delete');
 
-    expect(getLabels()).toEqual(['Orbit by The Basalts', 'Minuit by Écho Fauve']);
+    expect(getLabels()).toEqual(['Orbit, The Basalts', 'Minuit, Écho Fauve']);
   });
 
   it.each([

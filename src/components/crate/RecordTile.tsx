@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CoverImage } from '@/components/ui/CoverImage';
+import { CoverTouchable } from '@/components/ui/CoverTouchable';
+import { createAccessibleName } from '@/components/ui/createAccessibleName';
 import type { RecordRowProps } from '@/components/ui/RecordRow';
-import { Touchable } from '@/components/ui/Touchable';
-import { describeRecord, getRecordTitle } from '@/i18n/recordText';
+import { getRecordTitle } from '@/i18n/recordText';
 import { radius, space } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -27,23 +27,22 @@ export function RecordTile({
   ...pressProps
 }: RecordTileProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const facts = [describeRecord(t, record), detail, ...badges.map(({ label }) => label)];
+
+  const name = createAccessibleName([
+    getRecordTitle(record),
+    record.artist,
+    detail,
+    ...badges.map(({ label }) => label),
+  ]);
   return (
-    <Touchable
+    <CoverTouchable
       {...pressProps}
-      aria-label={facts.filter(Boolean).join(', ')}
+      cover={<CoverImage record={record} size={coverSize} />}
+      coverSize={coverSize}
+      aria-label={name}
       accessibilityState={{ selected: isSelected }}
       style={[styles.tile, { width: coverSize + TILE_GAP }, isSelected && styles.selected]}
     >
-      <View>
-        <CoverImage record={record} size={coverSize} />
-        <View style={styles.badges}>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} fill="surface" />
-          ))}
-        </View>
-      </View>
       <AppText variant="label" numberOfLines={1} style={styles.title}>
         {getRecordTitle(record)}
       </AppText>
@@ -55,7 +54,12 @@ export function RecordTile({
           {detail}
         </AppText>
       ) : null}
-    </Touchable>
+      <View style={[styles.badges, { width: coverSize, height: coverSize }]}>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} fill="surface" />
+        ))}
+      </View>
+    </CoverTouchable>
   );
 }
 
@@ -64,7 +68,9 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.surfaceRaised },
   badges: {
     position: 'absolute',
-    inset: space.xs,
+    top: 0,
+    start: 0,
+    padding: space.xs,
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
     gap: 2,

@@ -6,7 +6,7 @@ import { SCREEN_MARGIN, space } from '@/theme/layout';
 
 export const TILE_GAP = space.md;
 const MIN_COVER_SIZE = 96;
-const MIN_COLUMN_COUNT = 2;
+
 /** What the letter index needs beyond the screen's margin. */
 const LETTER_INDEX_INSET = 16;
 const ROW_HEIGHT = 72;
@@ -28,7 +28,7 @@ export function useListLayout(view: CrateView, hasLetterIndex: boolean): ListLay
   const endInset = hasLetterIndex ? LETTER_INDEX_INSET : 0;
   const contentWidth = useListWidth() - 2 * SCREEN_MARGIN - endInset + TILE_GAP;
   const minTileWidth = MIN_COVER_SIZE * Math.max(1, fontScale) + TILE_GAP;
-  const gridColumnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / minTileWidth));
+  const gridColumnCount = Math.max(1, Math.floor(contentWidth / minTileWidth));
   const coverSize = Math.floor(contentWidth / gridColumnCount) - TILE_GAP;
 
   const isGrid = view === 'grid';

@@ -14,13 +14,15 @@ const record = buildRecord({
 it('shows the remaining days', async () => {
   await renderApp({ url: '/deleted', records: [record] });
 
-  expect(screen.getByRole('button', { name: /^Embers .+, 27 days left$/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Embers, Cinder Choir, 27 days left' }),
+  ).toBeOnTheScreen();
 });
 
 it('opens a deleted record beside the list in a wide window', async () => {
   await renderApp({ url: '/deleted', records: [record], window: TABLET_WINDOW });
 
-  await press(/^Embers by/);
+  await press(/^Embers, /);
 
   expect(screen.getByText('This record is deleted')).toBeOnTheScreen();
 });

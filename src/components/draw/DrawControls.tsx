@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { useIsTextLarge } from '@/components/ui/fontScale';
 import { IconButton } from '@/components/ui/IconButton';
 import type { VinylRecord } from '@/domain/record';
 import { setFavorite } from '@/services/collection/recordActions';
@@ -22,6 +23,7 @@ export function DrawControls({ currentRecord, canDraw, canUndo }: DrawControlsPr
   const stores = useStores();
   const { draw, undo } = stores.draw.getState();
   const { attemptWrite, playHaptic } = useFeedback();
+  const isTextLarge = useIsTextLarge();
   const isFavorite = currentRecord?.favorite ?? false;
 
   function toggleFavorite(): void {
@@ -40,7 +42,7 @@ export function DrawControls({ currentRecord, canDraw, canUndo }: DrawControlsPr
         onPress={() => void undo()}
       />
       <Button
-        icon="draw"
+        icon={isTextLarge ? undefined : 'draw'}
         label={t('draw.action')}
         isDisabled={!canDraw}
         onPress={() => void draw()}

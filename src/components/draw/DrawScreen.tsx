@@ -7,6 +7,7 @@ import { CoverBackdrop } from '@/components/ui/CoverBackdrop';
 import { BlankCover } from '@/components/ui/CoverWithDisc';
 import { CrossFade } from '@/components/ui/CrossFade';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StatusBarBackground } from '@/components/ui/StatusBarBackground';
 import { getCurrentRecord } from '@/domain/collection';
 import { findUndoableDraw } from '@/domain/draw';
 import { useCollection } from '@/stores/hooks';
@@ -83,6 +84,7 @@ export function DrawScreen(): ReactElement {
             <DrawStatus pool={pool} currentRecord={currentRecord} />
           </View>
         </ScrollView>
+        <StatusBarBackground />
         <View style={[styles.column, styles.controls, { marginBottom: insets.bottom }]}>
           <DrawControls
             currentRecord={currentRecord}

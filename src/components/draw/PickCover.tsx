@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { CoverImage } from '@/components/ui/CoverImage';
+import { CoverTouchable } from '@/components/ui/CoverTouchable';
 import { CoverWithDisc } from '@/components/ui/CoverWithDisc';
 import { CrossFade } from '@/components/ui/CrossFade';
-import { Touchable } from '@/components/ui/Touchable';
 import type { VinylRecord } from '@/domain/record';
 import { describeRecord } from '@/i18n/recordText';
 import { useCollection, useStores } from '@/stores/hooks';
@@ -36,7 +36,7 @@ export function PickCover({ record, size, canUndo }: PickCoverProps): ReactEleme
 
   return (
     <SwipeToUndo distance={swipeDistance} canUndo={canUndo} onUndo={() => void undo()}>
-      <Touchable
+      <CoverTouchable
         aria-label={describeRecord(t, record)}
         accessibilityHint={t('draw.openHint')}
         accessibilityActions={canUndo ? [{ name: 'undo', label: t('common.undo') }] : []}
@@ -44,16 +44,18 @@ export function PickCover({ record, size, canUndo }: PickCoverProps): ReactEleme
           if (event.nativeEvent.actionName === 'undo') void undo();
         }}
         onPress={openRecord}
-      >
-        <CoverWithDisc size={size} discStyle={discStyle}>
-          <CrossFade
-            item={record}
-            delayMs={SLIDE_IN_MS - COVER_FADE_MS / 2}
-            durationMs={COVER_FADE_MS}
-            renderItem={(item) => <CoverImage record={item} size={size} />}
-          />
-        </CoverWithDisc>
-      </Touchable>
+        coverSize={size}
+        cover={
+          <CoverWithDisc size={size} discStyle={discStyle}>
+            <CrossFade
+              item={record}
+              delayMs={SLIDE_IN_MS - COVER_FADE_MS / 2}
+              durationMs={COVER_FADE_MS}
+              renderItem={(item) => <CoverImage record={item} size={size} />}
+            />
+          </CoverWithDisc>
+        }
+      />
     </SwipeToUndo>
   );
 }

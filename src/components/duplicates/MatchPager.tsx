@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { useFeedback } from '@/stores/hooks';
 
 interface MatchPagerProps {
   index: number;
@@ -13,6 +14,17 @@ interface MatchPagerProps {
 
 export function MatchPager({ index, matchCount, onChange }: MatchPagerProps): ReactElement {
   const { t } = useTranslation();
+  const { announce } = useFeedback();
+
+  function describePosition(matchIndex: number): string {
+    return t('duplicates.matchPosition', { position: matchIndex + 1, total: matchCount });
+  }
+
+  function showMatch(matchIndex: number): void {
+    onChange(matchIndex);
+    announce(describePosition(matchIndex));
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -20,17 +32,17 @@ export function MatchPager({ index, matchCount, onChange }: MatchPagerProps): Re
         variant="plain"
         label={t('duplicates.previousMatch')}
         isDisabled={index === 0}
-        onPress={() => onChange(index - 1)}
+        onPress={() => showMatch(index - 1)}
       />
-      <AppText aria-live="polite" variant="secondaryStrong" isCentered style={styles.position}>
-        {t('duplicates.matchPosition', { position: index + 1, total: matchCount })}
+      <AppText variant="secondaryStrong" isCentered style={styles.position}>
+        {describePosition(index)}
       </AppText>
       <IconButton
         icon="forward"
         variant="plain"
         label={t('duplicates.nextMatch')}
         isDisabled={index === matchCount - 1}
-        onPress={() => onChange(index + 1)}
+        onPress={() => showMatch(index + 1)}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -14,6 +14,8 @@ import { space } from '@/theme/layout';
 
 const COVER_SIZE = 88;
 const MAX_COLUMN_COUNT = 6;
+/** At the default text size. */
+const MIN_COLUMN_WIDTH = 110;
 
 interface RecordColumnProps {
   record: VinylRecord;
@@ -23,6 +25,7 @@ interface RecordColumnProps {
 function RecordColumn({ record, isBeingSaved }: RecordColumnProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
+  const { fontScale } = useWindowDimensions();
   const playCount = useCollection((snapshot) => getPlayCount(snapshot, record));
   const facts = [
     isDraft(record) ? t('record.badges.draft') : describePressing(t, record),
@@ -33,7 +36,7 @@ function RecordColumn({ record, isBeingSaved }: RecordColumnProps): ReactElement
   ];
 
   return (
-    <View accessible style={styles.column}>
+    <View accessible style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
       <CoverWithDisc size={COVER_SIZE}>
         <CoverImage record={record} size={COVER_SIZE} />
       </CoverWithDisc>
@@ -63,7 +66,7 @@ interface RecordColumnsProps {
   savingRecordId?: string;
 }
 
-/** Shows suspected duplicates side by side, two in a row. */
+/** Shows suspected duplicates side by side, two in a row unless the text is large. */
 export function RecordColumns({ records, savingRecordId }: RecordColumnsProps): ReactElement {
   const { t } = useTranslation();
   const hiddenCount = records.length - MAX_COLUMN_COUNT;
@@ -83,6 +86,14 @@ export function RecordColumns({ records, savingRecordId }: RecordColumnsProps): 
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
-  column: { alignItems: 'flex-start', gap: space.sm, width: '50%', paddingEnd: space.sm },
+  column: {
+    alignItems: 'flex-start',
+    gap: space.sm,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '50%',
+    paddingEnd: space.sm,
+  },
+
   texts: { alignSelf: 'stretch' },
 });

@@ -47,5 +47,5 @@ export function ResolutionButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 });

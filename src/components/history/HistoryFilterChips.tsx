@@ -1,14 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { useIsCrowded } from '@/components/ui/fontScale';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFeedback, useFormats, useNow } from '@/stores/hooks';
 import { SCREEN_MARGIN, space } from '@/theme/layout';
 
 import { DateRangeFields } from './DateRangeFields';
 import { getFilterRange, RECENT_DAY_COUNT, type HistoryFilter } from './historyFilter';
+
+/** One line, because wrapped chips would cover the timeline at a large text size. */
+function ScrollingChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 interface HistoryFilterChipsProps {
   filter: HistoryFilter;
@@ -21,6 +36,7 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
   const { playHaptic } = useFeedback();
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const ChipLayout = useIsCrowded() ? ScrollingChipRow : ChipGroup;
   const customRange = typeof filter === 'object' ? filter : null;
 
   function selectFilter(selected: HistoryFilter): void {
@@ -32,7 +48,7 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
   return (
     <>
       <View role="radiogroup" aria-label={t('history.chooseDates')} style={styles.chips}>
-        <ChipGroup>
+        <ChipLayout>
           <Chip
             role="radio"
             label={t('history.allTime')}
@@ -59,7 +75,7 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
             isSelected={customRange !== null}
             onPress={() => setIsSheetOpen(true)}
           />
-        </ChipGroup>
+        </ChipLayout>
       </View>
       <Sheet
         isOpen={isSheetOpen}
@@ -76,5 +92,7 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
 }
 
 const styles = StyleSheet.create({
+  row: { marginHorizontal: -SCREEN_MARGIN },
+  rowContent: { gap: space.sm, paddingHorizontal: SCREEN_MARGIN },
   chips: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: space.sm },
 });

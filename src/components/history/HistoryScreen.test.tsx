@@ -3,7 +3,7 @@ import { advanceTime, press, renderApp, TABLET_WINDOW } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const record = buildRecord({ artist: 'Cinder Choir', title: 'Embers' });
-const ENTRY_NAME = /^Embers by Cinder Choir, /;
+const ENTRY_NAME = /, Embers, Cinder Choir/;
 
 function renderHistory(localTimes: string[]) {
   const draws = localTimes.map((time) =>
@@ -36,7 +36,7 @@ it('names the day, mode, device and undone state of an entry', async () => {
 
   await renderApp({ url: '/history', records: [record], draws: [draw] });
 
-  const name = /^Embers by Cinder Choir, Today, .+, Weighted, Watch, Undone$/;
+  const name = /^Today, .+, Weighted, Watch, Embers, Cinder Choir, Undone$/;
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 

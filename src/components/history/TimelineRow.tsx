@@ -6,11 +6,13 @@ import { useHasSidebar } from '@/components/tablet/useHasSidebar';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { CoverImage } from '@/components/ui/CoverImage';
+import { createAccessibleName } from '@/components/ui/createAccessibleName';
+import { useIsTextLarge } from '@/components/ui/fontScale';
 import { Icon } from '@/components/ui/Icon';
 import { ROW_COVER_SIZE } from '@/components/ui/RecordRow';
 import { Touchable } from '@/components/ui/Touchable';
 import type { DrawItem } from '@/domain/history';
-import { describeRecord, getRecordTitle, joinFacts } from '@/i18n/recordText';
+import { getRecordTitle, joinFacts } from '@/i18n/recordText';
 import { useFormats, useNow } from '@/stores/hooks';
 import { radius, SCREEN_MARGIN, space } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -30,6 +32,7 @@ export function TimelineRow({ item, isSelected, onPress }: TimelineRowProps): Re
   const { t } = useTranslation();
   const formats = useFormats();
   const hasSidebar = useHasSidebar();
+  const hasCover = !useIsTextLarge();
   const { draw, record } = item;
   const time =
     describeRecentTime(t, formats, draw.drawnAt, useNow()) ??
@@ -38,11 +41,16 @@ export function TimelineRow({ item, isSelected, onPress }: TimelineRowProps): Re
       time: formats.formatDate(draw.drawnAt, 'time'),
     });
   const facts = [time, ...listDrawFacts(t, draw)];
-  const label = [describeRecord(t, record), ...facts, draw.undone && t('history.undone')];
+  const name = createAccessibleName([
+    ...facts,
+    getRecordTitle(record),
+    record.artist,
+    draw.undone && t('history.undone'),
+  ]);
 
   return (
     <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={name}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress(item)}
       style={[styles.row, isSelected && styles.selected]}
@@ -51,9 +59,11 @@ export function TimelineRow({ item, isSelected, onPress }: TimelineRowProps): Re
         <View style={styles.line} />
         <View style={[styles.marker, draw.undone && styles.undoneMarker]} />
       </View>
-      <View style={draw.undone && styles.faded}>
-        <CoverImage record={record} size={ROW_COVER_SIZE} />
-      </View>
+      {hasCover && (
+        <View style={draw.undone && styles.faded}>
+          <CoverImage record={record} size={ROW_COVER_SIZE} />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="smallLabel" color={draw.undone ? 'textSecondary' : 'accent'}>
           {joinFacts(facts)}

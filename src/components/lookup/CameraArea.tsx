@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { useIsCrowded } from '@/components/ui/fontScale';
 import { IconButton } from '@/components/ui/IconButton';
 import type { RecordKind } from '@/domain/record';
 import { useServices } from '@/stores/hooks';
@@ -13,6 +14,8 @@ import { IllustratedMessage } from './IllustratedMessage';
 import { ScannerHeader } from './ScannerHeader';
 import { useCameraPermission } from './useCameraPermission';
 import { Viewfinder } from './Viewfinder';
+
+const MAX_HINT_SCALE = 1.5;
 
 const CAMERA_PROBLEMS = {
   undetermined: { icon: 'barcode', actionKey: 'scanner.continue' },
@@ -36,6 +39,7 @@ export function CameraArea({ kind, isActive, onScan, children }: CameraAreaProps
   const { permission, requestPermission } = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  const isCrowded = useIsCrowded();
   const status = hasFailed ? 'failed' : permission;
 
   if (status !== null && status !== 'granted') {
@@ -76,17 +80,25 @@ export function CameraArea({ kind, isActive, onScan, children }: CameraAreaProps
     </ScannerHeader>
   );
   return (
-    <View style={styles.area}>
-      {status === 'granted' && isActive && (
-        <BarcodeScanner isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasFailed(true)} />
-      )}
-      <Viewfinder header={header}>
-        <AppText variant="secondary" isCentered>
-          {t('scanner.hint')}
-        </AppText>
-        {children}
-      </Viewfinder>
-    </View>
+    <>
+      <View style={styles.area}>
+        {status === 'granted' && isActive && (
+          <BarcodeScanner
+            isTorchOn={isTorchOn}
+            onScan={onScan}
+            onError={() => setHasFailed(true)}
+          />
+        )}
+        <Viewfinder header={header}>
+          <AppText variant="secondary" isCentered maxFontSizeMultiplier={MAX_HINT_SCALE}>
+            {t('scanner.hint')}
+          </AppText>
+          {!isCrowded && children}
+        </Viewfinder>
+      </View>
+      {/* Over the picture, a button this tall would push the frame off its centre. */}
+      {isCrowded && <View style={styles.belowPicture}>{children}</View>}
+    </>
   );
 }
 
@@ -98,4 +110,5 @@ const styles = StyleSheet.create({
     paddingBottom: radius.sheet + space.xl,
   },
   actions: { gap: space.sm },
+  belowPicture: { padding: SCREEN_MARGIN, paddingBottom: radius.sheet + SCREEN_MARGIN },
 });

@@ -21,7 +21,7 @@ it('adds a record that was found by its artist', async () => {
   const { getRecords } = await openSearch();
 
   await searchArtist(' Basalt ');
-  await press(/^Low Orbit by Basalt/);
+  await press(/^Low Orbit, Basalt/);
   await press('Save');
 
   expect(getRecords()).toMatchObject([{ sourceId: release.sourceId, year: 2000, barcode: null }]);
@@ -34,7 +34,7 @@ it('finds a record by its catalogue number', async () => {
   await fireEvent.changeText(screen.getByHintText(/spine/), 'MRD 1042');
   await press('Search');
 
-  expect(screen.getByRole('button', { name: /^Low Orbit by Basalt/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Low Orbit, Basalt/ })).toBeOnTheScreen();
 });
 
 it('sends no request for a blank search', async () => {

@@ -7,6 +7,7 @@ import { useRecordActions } from '@/components/record/useRecordActions';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CoverImage } from '@/components/ui/CoverImage';
+import { createAccessibleName } from '@/components/ui/createAccessibleName';
 import { Icon } from '@/components/ui/Icon';
 import { ROW_COVER_SIZE } from '@/components/ui/RecordRow';
 import { Touchable } from '@/components/ui/Touchable';
@@ -74,7 +75,7 @@ export function ScanOutcomeCard({ outcome, record, kind }: ScanOutcomeCardProps)
   return (
     <View style={styles.card}>
       <Touchable
-        aria-label={description}
+        aria-label={createAccessibleName([statusText, getRecordTitle(record), facts])}
         onPress={() => {
           returnToTabs();
           openRecord(record.id);

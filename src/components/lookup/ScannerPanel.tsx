@@ -63,5 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { alignSelf: 'center', gap: space.xl, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { StatusBarBackground } from '@/components/ui/StatusBarBackground';
 import { useStores } from '@/stores/hooks';
 import { DARK_COLORS } from '@/theme/colors';
 import { ThemeContext, useTheme } from '@/theme/useTheme';
@@ -49,6 +50,7 @@ export function ScannerScreen(): ReactElement {
           </CameraArea>
           <ScannerPanel kind={kind} />
         </ScrollView>
+        <StatusBarBackground />
       </ThemeContext>
       <BarcodeSheet isOpen={isTyping} onClose={() => setIsTyping(false)} onSubmit={submitBarcode} />
     </>

@@ -8,7 +8,7 @@ import { deleteRecord } from '@/services/collection/recordActions';
 const record = buildRecord({ artist: 'Cinder Choir', title: 'Embers' });
 
 async function openMenu() {
-  await fireEvent(screen.getByRole('button', { name: /^Embers by/ }), 'longPress');
+  await fireEvent(screen.getByRole('button', { name: /^Embers, / }), 'longPress');
   await advanceTime();
 }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CoverImage, type CoverRecord } from '@/components/ui/CoverImage';
@@ -36,7 +36,6 @@ export function CoverField({ control, record, picker, children }: CoverFieldProp
   const hasCover = record.customCoverHash !== null || record.coverUrl !== null;
 
   function openSheet(): void {
-    Keyboard.dismiss();
     setIsSheetOpen(true);
   }
 
@@ -107,5 +106,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.lg,
   },
-  controls: { flexGrow: 1, flexShrink: 1, minWidth: 160, gap: space.sm },
+  controls: { flexGrow: 1, flexShrink: 1, minWidth: 160, maxWidth: '100%', gap: space.sm },
 });

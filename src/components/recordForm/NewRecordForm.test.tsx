@@ -231,6 +231,14 @@ describe('the duplicate prompt', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Low Orbit');
   });
 
+  it('announces the position of the next match', async () => {
+    const { services } = await openPrompt([buildRecord(NAMES), buildRecord(NAMES)]);
+
+    await press('Next match');
+
+    expect(services.screenReader.announce).toHaveBeenLastCalledWith('Match 2 of 2');
+  });
+
   it('merges with the match on show when there are several', async () => {
     const [first, second] = [buildRecord(NAMES), buildRecord(NAMES)];
     const { getSnapshot } = await openPrompt([first, second]);

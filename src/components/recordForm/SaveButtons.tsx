@@ -38,5 +38,5 @@ export function SaveButtons({ canScanNext, isDisabled, onSave }: SaveButtonsProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 });

@@ -1,6 +1,5 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 interface LeaveGuard {
   isAsking: boolean;
@@ -15,7 +14,6 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const [isDisabled, setIsDisabled] = useState(false);
   const [blocked, setBlocked] = useState<{ repeat: () => void } | null>(null);
   const disablePrevention = usePreventRemove(hasChanges && !isDisabled, ({ repeat }) => {
-    Keyboard.dismiss();
     setBlocked({ repeat });
   });
 

@@ -119,6 +119,6 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.surfaceRaised },
   dropTarget: { borderStyle: 'dashed', borderColor: colors.accent },
   hovered: { borderStyle: 'solid', backgroundColor: colors.accent },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   compactCount: { position: 'absolute', top: space.xs, start: '50%', marginStart: 14 },
 }));

@@ -1,11 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTextLarge } from '@/components/ui/fontScale';
+
 import { useHasSidebar } from './useHasSidebar';
 
 const MIN_EXPANDED_WINDOW_WIDTH = 1024;
 const COMPACT_WIDTHS = { sidebar: 96, list: 320 };
 const EXPANDED_WIDTHS = { sidebar: 260, list: 380 };
+const LARGE_TEXT_WIDTHS = { sidebar: 320, list: 380 };
 
 /** True where the sidebar must shrink to a rail, as on a tablet in portrait. */
 export function useIsSidebarCompact(): boolean {
@@ -13,7 +16,8 @@ export function useIsSidebarCompact(): boolean {
 }
 
 export function usePaneWidths(): { sidebar: number; list: number } {
-  return useIsSidebarCompact() ? COMPACT_WIDTHS : EXPANDED_WIDTHS;
+  const expandedWidths = useIsTextLarge() ? LARGE_TEXT_WIDTHS : EXPANDED_WIDTHS;
+  return useIsSidebarCompact() ? COMPACT_WIDTHS : expandedWidths;
 }
 
 /** The width inside the `Screen` of a `ListDetailLayout`'s list, known before the first layout. */

@@ -45,7 +45,7 @@ describe('the sidebar', () => {
 
   it('returns to the same crate after other sections', async () => {
     await renderTablet();
-    await press('Embers by Cinder Choir');
+    await press('Embers, Cinder Choir');
 
     for (const name of ['Exclusions', 'Duplicates', 'History', 'Crate']) await press(name, 'tab');
 
@@ -63,15 +63,15 @@ describe('the detail pane', () => {
   it('shows the selected record beside the list', async () => {
     await renderTablet();
 
-    await press('Embers by Cinder Choir');
+    await press('Embers, Cinder Choir');
 
     expect(screen.getByRole('heading', { name: 'Embers' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Embers by Cinder Choir' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Embers, Cinder Choir' })).toBeSelected();
   });
 
   it('keeps the selection when the tablet rotates', async () => {
     await renderTablet();
-    await press('Embers by Cinder Choir');
+    await press('Embers, Cinder Choir');
 
     await resizeWindow(PORTRAIT_WINDOW);
 
@@ -80,7 +80,7 @@ describe('the detail pane', () => {
 
   it('becomes a screen when the window narrows', async () => {
     const { getPathname } = await renderTablet();
-    await press('Embers by Cinder Choir');
+    await press('Embers, Cinder Choir');
 
     await resizeWindow(NARROW_WINDOW);
 
@@ -89,7 +89,7 @@ describe('the detail pane', () => {
 
   it('takes over the open record when the window widens', async () => {
     const { getPathname } = await renderTablet('/crate', NARROW_WINDOW);
-    await press('Embers by Cinder Choir');
+    await press('Embers, Cinder Choir');
 
     await resizeWindow(TABLET_WINDOW);
 
@@ -99,7 +99,7 @@ describe('the detail pane', () => {
 
   it('leaves another tab in front when the window changes size', async () => {
     const { getPathname } = await renderTablet('/crate', NARROW_WINDOW);
-    await press('Embers by Cinder Choir');
+    await press('Embers, Cinder Choir');
     await press('Settings', 'tab');
 
     await resizeWindow(TABLET_WINDOW);

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
     paddingVertical: space.sm,
     borderRadius: radius.sheet + space.xs,
   },

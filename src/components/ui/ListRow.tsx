@@ -5,6 +5,8 @@ import type { ColorName } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
 import { AppText } from './AppText';
+import { createAccessibleName } from './createAccessibleName';
+import { useIsTextLarge } from './fontScale';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
@@ -13,6 +15,7 @@ interface ListRowProps {
   label: string;
   detail?: string;
   value?: string;
+  /** Decorative. At a large text size its width goes to the label. */
   icon?: IconName;
   color?: ColorName;
   /** Without it the row only shows information. */
@@ -35,10 +38,11 @@ export function ListRow({
   isSelected,
   isDisabled,
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isInformation = !onPress && value !== undefined;
   const content = (
     <>
-      {icon && <Icon name={icon} color={color ?? 'textSecondary'} />}
+      {icon && !isTextLarge && <Icon name={icon} color={color ?? 'textSecondary'} />}
       <View style={styles.texts}>
         <View style={styles.line}>
           <AppText
@@ -74,7 +78,7 @@ export function ListRow({
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={[label, value, detail].filter(Boolean).join(', ')}
+      aria-label={createAccessibleName([label, value, detail])}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}

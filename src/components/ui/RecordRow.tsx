@@ -1,18 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { VinylRecord } from '@/domain/record';
-import { describeRecord, getRecordTitle, joinFacts } from '@/i18n/recordText';
+import { getRecordTitle, joinFacts } from '@/i18n/recordText';
 import { radius, space } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
 import { CoverImage, type CoverRecord } from './CoverImage';
+import { createAccessibleName } from './createAccessibleName';
+import { FontScaleContext } from './fontScale';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export const ROW_COVER_SIZE = 56;
+/** At the default text size. With less room, the action wraps below the record. */
+const MIN_MAIN_WIDTH = 170;
 
 export interface RecordRowProps extends Pick<
   TouchableProps,
@@ -37,13 +40,15 @@ export function RecordRow({
   ...pressProps
 }: RecordRowProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const facts = [
-    describeRecord(t, record),
+
+  const mainStyle = [styles.main, { flexBasis: MIN_MAIN_WIDTH * use(FontScaleContext) }];
+  const name = createAccessibleName([
+    getRecordTitle(record),
+    record.artist,
     record.year,
     detail,
     ...badges.map(({ label }) => label),
-  ];
+  ]);
   const content = (
     <>
       <CoverImage record={record} size={ROW_COVER_SIZE} />
@@ -75,14 +80,14 @@ export function RecordRow({
       {pressProps.onPress ? (
         <Touchable
           {...pressProps}
-          aria-label={facts.filter(Boolean).join(', ')}
+          aria-label={name}
           accessibilityState={{ selected: isSelected }}
-          style={styles.main}
+          style={mainStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.main}>
+        <View accessible style={mainStyle}>
           {content}
         </View>
       )}
@@ -106,7 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
+
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.sm,

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, space } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { useIsCrowded } from './fontScale';
+
 /** The padding that the end of scrolling content needs to clear the tab bar or the home bar. */
 export function useBottomPadding(): number {
   return useSafeAreaInsets().bottom + space.lg;
@@ -23,7 +25,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 
 interface ScrollScreenProps {
   header: ReactNode;
-  /** Stays below the content and above the keyboard. */
+  /** Stays below the content and above the keyboard. In a crowded window it ends the content. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -32,19 +34,26 @@ interface ScrollScreenProps {
 export function ScrollScreen({ header, footer, children }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const isCrowded = useIsCrowded();
+  const hasFixedFooter = Boolean(footer) && !isCrowded;
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.column}>{header}</View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content, !footer && { paddingBottom }]}
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            !hasFixedFooter && { paddingBottom },
+          ]}
         >
           {children}
+          {footer && isCrowded ? <View style={styles.scrollingFooter}>{footer}</View> : null}
         </ScrollView>
-        {footer ? (
+        {hasFixedFooter && (
           <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View>
-        ) : null}
+        )}
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -61,5 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: space.xs,
     paddingBottom: space.xxl,
   },
+  scrollingFooter: { gap: space.sm, marginTop: 'auto' },
   footer: { gap: space.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: space.md },
 }));

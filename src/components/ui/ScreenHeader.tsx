@@ -5,8 +5,10 @@ import { MIN_TARGET_SIZE, SCREEN_MARGIN, space } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
+import { useIsCrowded } from './fontScale';
 
-const MAX_TITLE_SCALE = 1.5;
+/** Keeps a header that stays above a list to about a quarter of a crowded window. */
+const CROWDED_MAX_SCALES = { pageTitle: 1, sheetTitle: 1.3, secondary: 1.3 };
 
 interface ScreenHeaderProps {
   title: string;
@@ -24,6 +26,9 @@ export function ScreenHeader({
   leading,
   children,
 }: ScreenHeaderProps): ReactElement {
+  const maxScales = useIsCrowded() ? CROWDED_MAX_SCALES : undefined;
+  const titleVariant = leading ? 'sheetTitle' : 'pageTitle';
+
   return (
     <View style={styles.header}>
       <View style={styles.row}>
@@ -31,8 +36,8 @@ export function ScreenHeader({
           {leading && <BackButton kind={leading} />}
           <AppText
             role="heading"
-            variant={leading ? 'sheetTitle' : 'pageTitle'}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            variant={titleVariant}
+            maxFontSizeMultiplier={maxScales?.[titleVariant]}
             style={styles.title}
           >
             {title}
@@ -41,7 +46,12 @@ export function ScreenHeader({
         {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
       {subtitle ? (
-        <AppText variant="secondary" color="textSecondary" style={leading && styles.spaced}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxScales?.secondary}
+          style={leading && styles.spaced}
+        >
           {subtitle}
         </AppText>
       ) : null}

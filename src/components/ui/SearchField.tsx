@@ -6,11 +6,13 @@ import { MIN_TARGET_SIZE, radius, space } from '@/theme/layout';
 import { getTextStyle } from '@/theme/typography';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
+import { useIsTextLarge } from './fontScale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
   label: string;
+  /** Replaced by "Search" when the text is too large for it to fit. */
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -25,6 +27,7 @@ export function SearchField({
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, isLatinScript } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { fontFamily, fontSize } = getTextStyle('body', isLatinScript);
   return (
     <View style={styles.field}>
@@ -32,7 +35,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isTextLarge ? t('releaseSearch.action') : placeholder}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         value={value}

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, radius, space } from '@/theme/layout';
@@ -57,8 +57,13 @@ export function Sheet({ isOpen, onClose, children, ...header }: SheetProps): Rea
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    if (isOpen) {
+      // The sheet avoids the keyboard only for its own fields, and would open behind it.
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
   }, [isOpen]);
 
   function handleDismiss(): void {

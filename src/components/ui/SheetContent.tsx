@@ -7,6 +7,7 @@ import { useFeedback, useServices } from '@/stores/hooks';
 import { SCREEN_MARGIN, space } from '@/theme/layout';
 
 import { AppText } from './AppText';
+import { useIsCrowded } from './fontScale';
 import { IconButton } from './IconButton';
 import type { SheetProps } from './Sheet';
 import { IsInSheetContext, SheetFocusContext } from './sheetFocus';
@@ -24,6 +25,7 @@ export function SheetContent({
   const { screenReader, interceptBackButton } = useServices();
   const { dismissToast } = useFeedback();
   const sheetFocus = use(SheetFocusContext);
+  const isCrowded = useIsCrowded();
   const titleRef = useRef<TextInstance>(null);
 
   // An earlier toast would cover the sheet's buttons.
@@ -46,8 +48,8 @@ export function SheetContent({
         onAccessibilityEscape={onClose}
         style={[styles.content, { paddingBottom: Math.max(insets.bottom, space.xl) }]}
       >
-        <View style={styles.header}>
-          <View style={styles.titles}>
+        <View style={isCrowded ? styles.stackedHeader : styles.header}>
+          <View style={[styles.titles, !isCrowded && styles.titlesBesideAction]}>
             <AppText ref={titleRef} role="heading" variant="sheetTitle" numberOfLines={3}>
               {title}
             </AppText>
@@ -57,7 +59,7 @@ export function SheetContent({
               </AppText>
             ) : null}
           </View>
-          <View style={styles.headerAction}>
+          <View style={isCrowded ? styles.stackedAction : styles.headerAction}>
             {headerAction ?? (
               <IconButton
                 icon="close"
@@ -78,6 +80,9 @@ export function SheetContent({
 const styles = StyleSheet.create({
   content: { gap: space.lg, paddingHorizontal: SCREEN_MARGIN },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  titles: { flex: 1, gap: space.xs, paddingTop: space.sm },
+  stackedHeader: { flexDirection: 'column-reverse' },
+  titles: { gap: space.xs },
+  titlesBesideAction: { flex: 1, paddingTop: space.sm },
   headerAction: { maxWidth: '50%', marginEnd: -space.sm },
+  stackedAction: { alignSelf: 'flex-end', marginEnd: -space.sm },
 });

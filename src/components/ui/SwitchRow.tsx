@@ -5,6 +5,7 @@ import { radius, space } from '@/theme/layout';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { AppText } from './AppText';
+import { useIsTextLarge } from './fontScale';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
@@ -19,6 +20,7 @@ interface SwitchRowProps {
 /** A row of a `RowGroup` that is one switch: its label is part of the target. */
 export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       role="switch"
@@ -27,7 +29,7 @@ export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps): Reac
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      {icon && <Icon name={icon} color="textSecondary" />}
+      {icon && !isTextLarge && <Icon name={icon} color="textSecondary" />}
       <AppText style={styles.label}>{label}</AppText>
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={styles.thumb}>{isOn && <Icon name="check" size={16} color="accent" />}</View>

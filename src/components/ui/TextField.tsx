@@ -66,6 +66,8 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
+          // iOS reveals a multiline field above the keyboard only if the field cannot scroll.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

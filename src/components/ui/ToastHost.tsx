@@ -14,6 +14,8 @@ import { Icon } from './Icon';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 88;
+/** A toast cannot scroll, so its longest message must fit the smallest phone. */
+const MAX_TEXT_SCALE = 1.5;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
@@ -34,7 +36,12 @@ export function ToastHost(): ReactElement | null {
     <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
       <View role="status" style={styles.toast}>
         <Icon name={isError ? 'error' : 'checkCircle'} color={isError ? 'error' : 'success'} />
-        <AppText variant="secondary" numberOfLines={6} style={styles.message}>
+        <AppText
+          variant="secondary"
+          numberOfLines={6}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (

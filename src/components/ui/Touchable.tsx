@@ -2,7 +2,6 @@ import { use, useRef, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
-  type GestureResponderEvent,
   type PressableInstance,
   type PressableProps,
   type StyleProp,
@@ -10,6 +9,8 @@ import {
 } from 'react-native';
 
 import { IsInSheetContext, SheetFocusContext } from './sheetFocus';
+
+export const PRESSED_OPACITY = 0.65;
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -21,13 +22,17 @@ export function Touchable({
   style,
   onPress,
   onLongPress,
+  onAccessibilityAction,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const ref = useRef<PressableInstance>(null);
   const sheetFocus = use(SheetFocusContext);
   const isInSheet = use(IsInSheetContext);
 
-  function forwardPress(handler: PressableProps['onPress'], event: GestureResponderEvent): void {
+  function forwardEvent<Event>(
+    handler: ((event: Event) => unknown) | null | undefined,
+    event: Event,
+  ): void {
     if (!isInSheet) sheetFocus.setState({ opener: ref.current });
     handler?.(event);
   }
@@ -37,8 +42,11 @@ export function Touchable({
       {...pressableProps}
       ref={ref}
       role={role}
-      onPress={(event) => forwardPress(onPress, event)}
-      onLongPress={onLongPress && ((event) => forwardPress(onLongPress, event))}
+      onPress={(event) => forwardEvent(onPress, event)}
+      onLongPress={onLongPress && ((event) => forwardEvent(onLongPress, event))}
+      onAccessibilityAction={
+        onAccessibilityAction && ((event) => forwardEvent(onAccessibilityAction, event))
+      }
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
@@ -49,6 +57,6 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.4 },
 });

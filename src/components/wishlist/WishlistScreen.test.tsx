@@ -22,8 +22,8 @@ it('searches the wishlist', async () => {
   await fireEvent.changeText(screen.getByLabelText('Search your wishlist'), 'fauve');
   await advanceTime();
 
-  expect(screen.getByRole('button', { name: 'Minuit by Écho Fauve' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Embers by Cinder Choir' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Minuit, Écho Fauve' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Embers, Cinder Choir' })).toBeNull();
 });
 
 it('moves a record to the crate with "Got it"', async () => {
@@ -32,7 +32,7 @@ it('moves a record to the crate with "Got it"', async () => {
   await press('Got it: Embers by Cinder Choir');
 
   expect(getSnapshot().recordsById.get(embers.id)?.kind).toBe('crate');
-  expect(screen.queryByRole('button', { name: 'Embers by Cinder Choir' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Embers, Cinder Choir' })).toBeNull();
 });
 
 it('brings the record back with Undo', async () => {
@@ -41,7 +41,7 @@ it('brings the record back with Undo', async () => {
 
   await press('Undo');
 
-  expect(screen.getByRole('button', { name: 'Embers by Cinder Choir' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Embers, Cinder Choir' })).toBeOnTheScreen();
 });
 
 it('leads to Add', async () => {
