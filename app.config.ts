@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { permissions } from './src/i18n/locales/en.json';
@@ -5,6 +8,16 @@ import { permissions } from './src/i18n/locales/en.json';
 const APPLICATION_ID = 'app.sleevepick';
 const INK = '#090B12';
 const PAPER = '#F3F5FA';
+
+const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
+const LANGUAGE_CODES = readdirSync(LOCALES_DIRECTORY).map((file) => path.parse(file).name);
+
+/** Android words its permission prompts itself. */
+function readIosPrompts(language: string): { ios: Record<string, string> } {
+  const json = readFileSync(path.join(LOCALES_DIRECTORY, `${language}.json`), 'utf8');
+  const { camera, photos } = (JSON.parse(json) as { permissions: typeof permissions }).permissions;
+  return { ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos } };
+}
 
 const config: ExpoConfig = {
   name: 'Sleevepick',
@@ -14,6 +27,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(LANGUAGE_CODES.map((code) => [code, readIosPrompts(code)])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
@@ -46,7 +60,7 @@ const config: ExpoConfig = {
     './plugins/withTabletRotation',
     './plugins/withWatchFonts',
     './plugins/withoutScannerMetrics',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: { ios: LANGUAGE_CODES } }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-camera',

@@ -103,6 +103,7 @@ function checkIosApp(): void {
   assert.deepEqual(permissions.sort(), IOS_PERMISSIONS);
   assert.deepEqual(info.UISupportedInterfaceOrientations, ['UIInterfaceOrientationPortrait']);
   assert.equal(info['UISupportedInterfaceOrientations~ipad']?.length, 4, 'the iPad cannot rotate');
+  assertFileContains('ios/Sleevepick/Supporting/de.lproj/InfoPlist.strings', 'Kamera');
 }
 
 async function checkAndroidApp(): Promise<void> {
@@ -122,6 +123,10 @@ async function checkAndroidApp(): Promise<void> {
   const orientation = Manifest.getMainActivityOrThrow(manifest).$['android:screenOrientation'];
   assert.equal(orientation, undefined, `the manifest locks tablets to ${orientation}`);
   assertFileContains(`${sourceDirectory}/java/app/sleevepick/MainActivity.kt`, 'updateOrientation');
+  assertFileContains(`${sourceDirectory}/AndroidManifest.xml`, '@xml/backup_rules');
+  assertFileContains(`${sourceDirectory}/AndroidManifest.xml`, '@xml/data_extraction_rules');
+  assertFileContains(`${sourceDirectory}/res/xml/data_extraction_rules.xml`, 'SecureStore.xml');
+  assertFileContains(`${sourceDirectory}/AndroidManifest.xml`, '|locale');
   assert(!isWatchModuleLinked('android'), `Android links ${WATCH_MODULE}`);
 }
 
