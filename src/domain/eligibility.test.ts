@@ -51,3 +51,12 @@ it.each<[string, Partial<VinylRecord>]>([
 ])('gives %s as the reason for an empty pool', (reason, fields) => {
   expect(getDrawPool([buildRecord(fields)], favoritesOnly, null, now).emptyReason).toBe(reason);
 });
+
+it('gives noMatch when the matches are excluded but other records are not', () => {
+  const records = [
+    buildRecord({ favorite: true, excludedUntil: INDEFINITE_EXCLUSION }),
+    buildRecord(),
+  ];
+
+  expect(getDrawPool(records, favoritesOnly, null, now).emptyReason).toBe('noMatch');
+});

@@ -24,9 +24,9 @@ export const getDrawableRecords = memoizeOne((records: readonly VinylRecord[]): 
 );
 const getMatchingRecords = memoizeOne(filterRecords);
 
-function getEmptyReason(drawableCount: number, matchingCount: number): EmptyPoolReason {
-  if (drawableCount === 0) return 'emptyCrate';
-  return matchingCount === 0 ? 'noMatch' : 'allExcluded';
+function getEmptyReason(drawable: readonly VinylRecord[], now: Timestamp): EmptyPoolReason {
+  if (drawable.length === 0) return 'emptyCrate';
+  return drawable.every((record) => isExcluded(record, now)) ? 'allExcluded' : 'noMatch';
 }
 
 /** The previous pick is a candidate only when no other record is eligible. */
@@ -42,7 +42,7 @@ export function getDrawPool(
   return {
     candidates:
       eligible.length > 1 ? eligible.filter((record) => record.id !== previousRecordId) : eligible,
-    emptyReason: eligible.length === 0 ? getEmptyReason(drawable.length, matching.length) : null,
+    emptyReason: eligible.length === 0 ? getEmptyReason(drawable, now) : null,
     matchCount: eligible.length,
   };
 }
