@@ -15,8 +15,9 @@ import { describeBackupError, getCountLabel } from './backupText';
 import { useCollectionSummary } from './useCollectionSummary';
 
 const TILE_FIELDS = ['crateCount', 'wishlistCount', 'drawCount', 'coverCount'] as const;
-/** At the default text size. Larger text widens the tiles until each has a row. */
+// At the default text size. Larger text widens them until each has a row.
 const MIN_TILE_WIDTH = 110;
+const MIN_INTRO_WIDTH = 160;
 
 function CountTiles(): ReactElement {
   const { t } = useTranslation();
@@ -46,13 +47,18 @@ export function CreateBackupCard(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { activity, writeError, shareBackup } = useStore(useStores().backup);
+  const { fontScale } = useWindowDimensions();
   const hasRecords = useCollection((snapshot) => snapshot.recordsById.size > 0);
 
   return (
     <View style={styles.card}>
       <View style={styles.intro}>
         <BlankCover size={76} icon="backup" />
-        <AppText variant="secondary" color="textSecondary" style={styles.introText}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          style={[styles.introText, { flexBasis: MIN_INTRO_WIDTH * fontScale }]}
+        >
           {hasRecords ? t('backup.intro') : t('backup.emptyIntro')}
         </AppText>
       </View>
@@ -86,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: space.xl,
     paddingVertical: space.sm,
   },
-  introText: { flexGrow: 1, flexBasis: 160 },
+  introText: { flexGrow: 1, flexShrink: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,

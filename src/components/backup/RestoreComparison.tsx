@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useIsTextLarge } from '@/components/ui/fontScale';
 import { RowGroup } from '@/components/ui/Section';
 import type { BackupSummary } from '@/services/backup/backupSummary';
 import { useFormats } from '@/stores/hooks';
@@ -21,12 +22,15 @@ interface RestoreComparisonProps {
 export function RestoreComparison({ current, restored }: RestoreComparisonProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormats();
+  const isTextLarge = useIsTextLarge();
+  const labelStyle = isTextLarge ? styles.labelAboveCells : styles.label;
+  const cellStyle = [styles.cell, isTextLarge && styles.wideCell];
   return (
     <View>
       <View aria-hidden style={styles.row}>
-        <View style={styles.label} />
+        {!isTextLarge && <View style={styles.label} />}
         {COLUMNS.map((column) => (
-          <View key={column} style={styles.cell}>
+          <View key={column} style={cellStyle}>
             <AppText variant="overline" color="textSecondary">
               {t(`backup.${column}`)}
             </AppText>
@@ -46,13 +50,13 @@ export function RestoreComparison({ current, restored }: RestoreComparisonProps)
               aria-label={t('backup.comparison', { label, now, inBackup })}
               style={styles.row}
             >
-              <AppText variant="secondary" style={styles.label}>
+              <AppText variant="secondary" style={labelStyle}>
                 {label}
               </AppText>
-              <View style={styles.cell}>
+              <View style={cellStyle}>
                 <AppText color="textSecondary">{now}</AppText>
               </View>
-              <View style={styles.cell}>
+              <View style={cellStyle}>
                 <AppText variant="rowTitle">{inBackup}</AppText>
               </View>
             </View>
@@ -66,11 +70,14 @@ export function RestoreComparison({ current, restored }: RestoreComparisonProps)
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
   label: { flex: 1 },
+  labelAboveCells: { width: '100%' },
   cell: { alignItems: 'flex-end', minWidth: '22%' },
+  wideCell: { flex: 1 },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { useIsCrowded } from '@/components/ui/fontScale';
 import { IconButton } from '@/components/ui/IconButton';
 import type { RecordKind } from '@/domain/record';
 import { useServices } from '@/stores/hooks';
@@ -39,7 +38,7 @@ export function CameraArea({ kind, isActive, onScan, children }: CameraAreaProps
   const { permission, requestPermission } = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-  const isCrowded = useIsCrowded();
+
   const status = hasFailed ? 'failed' : permission;
 
   if (status !== null && status !== 'granted') {
@@ -80,25 +79,17 @@ export function CameraArea({ kind, isActive, onScan, children }: CameraAreaProps
     </ScannerHeader>
   );
   return (
-    <>
-      <View style={styles.area}>
-        {status === 'granted' && isActive && (
-          <BarcodeScanner
-            isTorchOn={isTorchOn}
-            onScan={onScan}
-            onError={() => setHasFailed(true)}
-          />
-        )}
-        <Viewfinder header={header}>
-          <AppText variant="secondary" isCentered maxFontSizeMultiplier={MAX_HINT_SCALE}>
-            {t('scanner.hint')}
-          </AppText>
-          {!isCrowded && children}
-        </Viewfinder>
-      </View>
-      {/* Over the picture, a button this tall would push the frame off its centre. */}
-      {isCrowded && <View style={styles.belowPicture}>{children}</View>}
-    </>
+    <View style={styles.area}>
+      {status === 'granted' && isActive && (
+        <BarcodeScanner isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasFailed(true)} />
+      )}
+      <Viewfinder header={header}>
+        <AppText variant="secondary" isCentered maxFontSizeMultiplier={MAX_HINT_SCALE}>
+          {t('scanner.hint')}
+        </AppText>
+        {children}
+      </Viewfinder>
+    </View>
   );
 }
 
@@ -110,5 +101,4 @@ const styles = StyleSheet.create({
     paddingBottom: radius.sheet + space.xl,
   },
   actions: { gap: space.sm },
-  belowPicture: { padding: SCREEN_MARGIN, paddingBottom: radius.sheet + SCREEN_MARGIN },
 });

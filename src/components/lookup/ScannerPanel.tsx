@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,8 +16,14 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { openRecordForm } from './addRoutes';
 import { ScanOutcomeCard } from './ScanOutcomeCard';
 
+interface ScannerPanelProps {
+  kind: RecordKind;
+  /** Shown below the outcome. */
+  children?: ReactNode;
+}
+
 /** The foot of the scanner: the last scan's outcome and the ways to add without a barcode. */
-export function ScannerPanel({ kind }: { kind: RecordKind }): ReactElement {
+export function ScannerPanel({ kind, children }: ScannerPanelProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
@@ -30,6 +36,7 @@ export function ScannerPanel({ kind }: { kind: RecordKind }): ReactElement {
         {outcome && record?.deletedAt === null && (
           <ScanOutcomeCard outcome={outcome} record={record} kind={kind} />
         )}
+        {children}
         <Section title={t('scanner.noBarcode')}>
           <View style={styles.buttons}>
             <Button

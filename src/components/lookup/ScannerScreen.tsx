@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { useIsCrowded } from '@/components/ui/fontScale';
 import { StatusBarBackground } from '@/components/ui/StatusBarBackground';
 import { useStores } from '@/stores/hooks';
 import { DARK_COLORS } from '@/theme/colors';
@@ -24,9 +25,20 @@ export function ScannerScreen(): ReactElement {
   const { kind } = useAddParameters();
   const isFocused = useIsFocused();
   const { handleFrame, submitBarcode } = useBarcodeHandlers(kind, isFocused);
+  const isCrowded = useIsCrowded();
   const [isTyping, setIsTyping] = useState(false);
 
   useEffect(() => () => scan.getState().resetScans(), [scan]);
+
+  const typeBarcodeButton = (
+    <Button
+      label={t('scanner.typeBarcode')}
+      icon="keyboard"
+      variant="secondary"
+      size="compact"
+      onPress={() => setIsTyping(true)}
+    />
+  );
 
   return (
     <>
@@ -40,15 +52,10 @@ export function ScannerScreen(): ReactElement {
               if (!isTyping) handleFrame(barcode);
             }}
           >
-            <Button
-              label={t('scanner.typeBarcode')}
-              icon="keyboard"
-              variant="secondary"
-              size="compact"
-              onPress={() => setIsTyping(true)}
-            />
+            {/* At a large text size it would push the frame off the centre of the picture. */}
+            {!isCrowded && typeBarcodeButton}
           </CameraArea>
-          <ScannerPanel kind={kind} />
+          <ScannerPanel kind={kind}>{isCrowded && typeBarcodeButton}</ScannerPanel>
         </ScrollView>
         <StatusBarBackground />
       </ThemeContext>

@@ -37,6 +37,8 @@ export function EmptyState({
   const paddingBottom = useBottomPadding();
   return (
     <ScrollView
+      // A hardware keyboard must be able to scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.lg,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });

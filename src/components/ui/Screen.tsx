@@ -41,6 +41,8 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps): R
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.column}>{header}</View>
         <ScrollView
+          // A hardware keyboard must be able to scroll content that has no control.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,
