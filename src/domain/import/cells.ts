@@ -2,6 +2,7 @@ import { normalizeBarcode, removeBarcodeSeparators } from '../barcode';
 import { splitGenres, unescapeFormula } from '../export/csvFormat';
 import { removeRepeatedGenres } from '../genres';
 import type { RecordKind } from '../record';
+import { isAscii } from '../text';
 import { createHeaderKey, type CsvDialect, type ImportField } from './columns';
 
 const EMPTY_TEXT_PATTERN = /^(?:#?n\/a|na|null|nan|[-–—?]+)$/i;
@@ -17,26 +18,33 @@ const GENRE_SEPARATOR_PATTERN = /[;|]|,(?! ?(?:world, ?& ?country|& ?country))/i
 
 /** Writes out `2.004E+03`, but not `7.56782E+10`, whose last digits are lost. */
 function expandExactExponent(text: string): string {
-  const [, firstDigit, decimals = '', exponent] = SCIENTIFIC_NOTATION_PATTERN.exec(text) ?? [];
-  const isExact = firstDigit !== undefined && decimals.length >= Number(exponent);
+  const match = SCIENTIFIC_NOTATION_PATTERN.exec(text);
+  if (!match) return text;
+  const [, firstDigit, decimals = '', exponent] = match;
+  const isExact = decimals.length >= Number(exponent);
   return isExact ? String(Number(`${firstDigit}.${decimals}e${exponent}`)) : text;
+}
+
+function normalizeFullWidth(text: string): string {
+  return text.replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'));
 }
 
 /** Returns the value in `cell`, or an empty string for a marker such as "N/A". */
 export function cleanCell(cell: string, field: ImportField, dialect: CsvDialect): string {
   const trimmed = cell.trim();
   if (trimmed === '') return '';
-  const value = unescapeFormula(trimmed.replace(TEXT_FORMULA_PATTERN, '$1'));
-  const text = field === 'notes' ? value : value.replace(/\n+/g, ' ');
+  // Few cells need a `replace`, which on Hermes costs several times the test before it.
+  const value = unescapeFormula(
+    trimmed.startsWith('=') ? trimmed.replace(TEXT_FORMULA_PATTERN, '$1') : trimmed,
+  );
+  const text = field !== 'notes' && value.includes('\n') ? value.replace(/\n+/g, ' ') : value;
 
   // "-" and "?" are album titles.
   if (field === 'artist' || field === 'title') return text;
   if (TEXT_FIELDS.includes(field)) {
     return dialect !== 'sleevepick' && EMPTY_TEXT_PATTERN.test(text) ? '' : text;
   }
-  const plainText = expandExactExponent(
-    text.replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC')),
-  );
+  const plainText = expandExactExponent(isAscii(text) ? text : normalizeFullWidth(text));
   return EMPTY_TEXT_PATTERN.test(plainText) || EMPTY_VALUE_PATTERN.test(plainText) ? '' : plainText;
 }
 
@@ -61,8 +69,8 @@ export function parseGenres(text: string, dialect: CsvDialect): string[] {
 }
 
 export function parseWholeNumber(text: string): number | null {
-  if (/^\d{1,3}(?:[,.'\s]\d{3})+$/.test(text)) return Number(text.replace(/\D/g, ''));
-  return /^\d{1,15}(?:[.,]00?)?$/.test(text) ? parseInt(text, 10) : null;
+  if (/^\d{1,15}(?:[.,]00?)?$/.test(text)) return parseInt(text, 10);
+  return /^\d{1,3}(?:[,.'\s]\d{3})+$/.test(text) ? Number(text.replace(/\D/g, '')) : null;
 }
 
 export function parseBoolean(text: string): boolean | null {
@@ -84,6 +92,7 @@ export function cleanDiscogsList(
   text: string,
   cleanValue: (value: string) => string | null,
 ): string | null {
+  if (!text.includes(', ')) return cleanValue(text);
   const values = text.split(', ').flatMap((value) => cleanValue(value) ?? []);
   return [...new Set(values)].join(', ') || null;
 }

@@ -37,7 +37,9 @@ export function getFieldText(
   field: ImportField,
   { mapping, dialect }: Pick<RowContext, 'mapping' | 'dialect'>,
 ): string {
-  for (const index of mapping[field] ?? []) {
+  const indexes = mapping[field];
+  if (!indexes) return '';
+  for (const index of indexes) {
     const text = cleanCell(cells[index] ?? '', field, dialect);
     if (text !== '') return text;
   }
@@ -53,8 +55,10 @@ function isShifted({ cells }: TableRow, expectedWidth: number): boolean {
 }
 
 function isTotalRow(cells: readonly string[]): boolean {
-  const [label = '', ...figures] = cells.map((cell) => cell.trim());
-  return /^totals?:?$/i.test(label) && figures.every((cell) => /^[\d.,\s]*$/.test(cell));
+  return (
+    /^\s*totals?:?\s*$/i.test(cells[0] ?? '') &&
+    cells.slice(1).every((cell) => /^[\d.,\s]*$/.test(cell))
+  );
 }
 
 export function convertRow(row: TableRow, context: RowContext): RowResult {
@@ -74,8 +78,8 @@ export function convertRow(row: TableRow, context: RowContext): RowResult {
   function readValue<Value>(
     field: ImportField,
     parse: (text: string) => Value | null,
+    text = readText(field),
   ): Value | undefined {
-    const text = readText(field);
     if (text === undefined) return undefined;
     const value = parse(text);
     if (value === null) droppedValues.push({ line, field, text: createExcerpt(text) });
@@ -90,7 +94,7 @@ export function convertRow(row: TableRow, context: RowContext): RowResult {
   if (kind === 'notOwned') return skipRow(line, 'notOwned', [artist, title]);
 
   const formatText = readText('format');
-  const pressing = readValue('format', context.parsePressing);
+  const pressing = readValue('format', context.parsePressing, formatText);
   if (formatText && pressing?.medium === 'other' && !context.includesOtherMedia) {
     return skipRow(line, 'otherMedium', [artist, title, formatText]);
   }

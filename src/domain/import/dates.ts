@@ -1,4 +1,3 @@
-import { isExists } from 'date-fns/isExists';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getMaxYear, MIN_YEAR } from '../recordSchema';
@@ -8,7 +7,11 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-type DateParts = [year: number, month: number, day: number];
+interface DateParts {
+  year: number;
+  month: number;
+  day: number;
+}
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
@@ -36,13 +39,15 @@ export function hasSerialDates(texts: readonly string[]): boolean {
 }
 
 function removeTime(text: string): string {
-  return text.replace(TIME_PATTERN, '');
+  return text.slice(0, TIME_PATTERN.exec(text)?.index);
 }
 
 /** Returns the order that `text` proves, `ambiguous`, or null when the order does not matter. */
 function getDateOrder(text: string): DateOrder | 'ambiguous' | null {
-  const [, first, separator, second] = YEAR_LAST_PATTERN.exec(removeTime(text)) ?? [];
-  if (first === undefined || Number(first) === Number(second)) return null;
+  const match = YEAR_LAST_PATTERN.exec(removeTime(text));
+  if (!match) return null;
+  const [, first, separator, second] = match;
+  if (Number(first) === Number(second)) return null;
   if (Number(second) > 12) return 'monthFirst';
   // No locale writes the month first with full stops.
   return Number(first) > 12 || separator === '.' ? 'dayFirst' : 'ambiguous';
@@ -63,12 +68,14 @@ function getMonthNumber(name = ''): number {
 function parseDateParts(text: string, fileOrder: DateOrder | null): DateParts | null {
   let match = YEAR_FIRST_PATTERN.exec(text);
   if (match && (match[2] || text.length === 8)) {
-    return [Number(match[1]), Number(match[3]), Number(match[4])];
+    return { year: Number(match[1]), month: Number(match[3]), day: Number(match[4]) };
   }
   match = DAY_AND_NAME_PATTERN.exec(text);
-  if (match) return [Number(match[3]), getMonthNumber(match[2]), Number(match[1])];
+  if (match)
+    return { year: Number(match[3]), month: getMonthNumber(match[2]), day: Number(match[1]) };
   match = NAME_AND_DAY_PATTERN.exec(text);
-  if (match) return [Number(match[3]), getMonthNumber(match[1]), Number(match[2])];
+  if (match)
+    return { year: Number(match[3]), month: getMonthNumber(match[1]), day: Number(match[2]) };
   match = YEAR_LAST_PATTERN.exec(text);
   if (!match) return null;
 
@@ -76,22 +83,43 @@ function parseDateParts(text: string, fileOrder: DateOrder | null): DateParts | 
   const order = ownOrder === 'ambiguous' ? fileOrder : (ownOrder ?? 'dayFirst');
   if (order === null) return null;
   const [first, second, year] = [Number(match[1]), Number(match[3]), Number(match[4])];
-  return order === 'dayFirst' ? [year, second, first] : [year, first, second];
+  return order === 'dayFirst'
+    ? { year, month: second, day: first }
+    : { year, month: first, day: second };
+}
+
+/** Checked in UTC, because each conversion to or from local time is slow on Hermes. */
+function isCalendarDate(year: number, month: number, day: number): boolean {
+  return new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
+}
+
+function expandYear(writtenYear: number, now: Date): number {
+  if (writtenYear >= 100) return writtenYear;
+  return (2000 + writtenYear > now.getFullYear() ? 1900 : 2000) + writtenYear;
+}
+
+function getTimeParts(match: RegExpExecArray): Record<'hour' | 'minute' | 'second', number> {
+  const writtenHour = Number(match[1]);
+  const period = match[4];
+  return {
+    hour: period ? (writtenHour % 12) + (/p/i.test(period) ? 12 : 0) : writtenHour,
+    minute: Number(match[2]),
+    second: Number(match[3] ?? 0),
+  };
 }
 
 function parseLocalDate(text: string, order: DateOrder | null, now: Date): Date | null {
   if (SERIAL_PATTERN.test(text)) return parseSerialDate(text);
-  const parts = parseDateParts(removeTime(text), order);
+  const time = TIME_PATTERN.exec(text);
+  const parts = parseDateParts(text.slice(0, time?.index), order);
   if (!parts) return null;
-  const [writtenYear, month, day] = parts;
-  const century = 2000 + writtenYear > now.getFullYear() ? 1900 : 2000;
-  const year = writtenYear < 100 ? century + writtenYear : writtenYear;
+  const { month, day } = parts;
+  const year = expandYear(parts.year, now);
 
   // A date without a time is read as noon, which is the same day in the neighbouring time zones.
-  const [, hourText = 12, minute = 0, second = 0, period] = TIME_PATTERN.exec(text) ?? [];
-  const hour = period ? (Number(hourText) % 12) + (/p/i.test(period) ? 12 : 0) : Number(hourText);
-  if (!isExists(year, month - 1, day) || hour > 23 || Math.max(+minute, +second) > 59) return null;
-  return new Date(year, month - 1, day, hour, Number(minute), Number(second));
+  const { hour, minute, second } = time ? getTimeParts(time) : { hour: 12, minute: 0, second: 0 };
+  if (!isCalendarDate(year, month, day) || hour > 23 || minute > 59 || second > 59) return null;
+  return new Date(year, month - 1, day, hour, minute, second);
 }
 
 /** Reads when something happened. Returns null when `text` is invalid, or ambiguous without `order`. */
@@ -113,7 +141,7 @@ export function parseYear(text: string, now: Date, acceptsSerial = false): numbe
   const years = dateText.match(/\b\d{4}\b(?!['’]s)/g) ?? [];
   if (years.length === 1) return Number(years[0]);
 
-  const [year] = parseDateParts(dateText, 'dayFirst') ?? [];
+  const year = parseDateParts(dateText, 'dayFirst')?.year;
   if (year === undefined || year >= 100) return year ?? null;
   // "25" could be a shellac from 1925 or an LP from 2025.
   return 2000 + year > getMaxYear(now) ? 1900 + year : null;

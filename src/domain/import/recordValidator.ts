@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { createRecord } from '../record';
 import { createRecordSchema } from '../recordSchema';
 import { IMPORT_FIELDS, type ImportField } from './columns';
@@ -34,7 +36,7 @@ function formatValue(value: unknown): string {
 
 /** A bad artist or title skips the row. Any other bad value is replaced by its default. */
 export function createRecordValidator(now: Date): RecordValidator {
-  const schema = createRecordSchema(now).partial();
+  const schema = z.compile(createRecordSchema(now).partial());
   const { id: _id, ...defaults } = createRecord('', {}, now);
 
   return (line, candidate, droppedValues) => {
@@ -43,7 +45,9 @@ export function createRecordValidator(now: Date): RecordValidator {
       if (candidate[key] !== undefined) values[key] = candidate[key];
     }
 
-    const issues = schema.safeParse(values).error?.issues ?? [];
+    const issues = schema.safeParse(values).error?.issues;
+    if (!issues) return { record: values as ImportedRecord, droppedValues };
+
     const nameIssue = issues.find(({ path }) => path[0] === 'artist' || path[0] === 'title');
     if (nameIssue) {
       const reason = nameIssue.message === 'required' ? 'missingName' : 'invalidName';
