@@ -1,8 +1,8 @@
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useIsCrowded } from '@/components/ui/fontScale';
@@ -43,6 +43,8 @@ export function ScannerScreen(): ReactElement {
   return (
     <>
       {isFocused && <StatusBar style="light" />}
+      {/* On iOS the top screen's option decides the style, and `StatusBar` has no effect. */}
+      {Platform.OS === 'ios' && <Stack.Screen options={{ statusBarStyle: 'light' }} />}
       <ThemeContext value={{ ...theme, colors: DARK_COLORS, isDark: true }}>
         <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
           <CameraArea
