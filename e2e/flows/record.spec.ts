@@ -2,7 +2,7 @@ import { buildDraw, buildRecord } from '../../test/builders';
 import { expect, openApp, storeRows, test } from '../preview';
 
 const record = buildRecord({ artist: 'Cinder Choir', title: 'Embers' });
-const RECORD_NAME = /^Embers, Cinder Choir/;
+const RECORD_NAME = /Embers, Cinder Choir/;
 
 test('excludes a record from History and clears the exclusion', async ({ page }) => {
   await openApp(page, '/history');
@@ -48,7 +48,7 @@ test('scrolls History to its first draw with a bounded number of rows', async ({
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(page.getByRole('button', { name: /, Watch$/ })).toBeInViewport({ timeout: 200 });
+    await expect(page.getByRole('button', { name: /, Watch, / })).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100], timeout: 30_000 });
 
   expect(await entries.count()).toBeLessThan(drawCount / 4);

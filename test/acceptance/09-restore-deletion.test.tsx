@@ -5,7 +5,7 @@ import { buildDraw, buildRecord } from '../builders';
 import { advanceTime, press, renderApp } from '../renderApp';
 
 const record = buildRecord({ title: 'Embers', artist: 'Cinder Choir' });
-const RECORD_NAME = /^Embers, Cinder Choir/;
+const RECORD_NAME = /Embers, Cinder Choir/;
 
 async function openRecentlyDeleted() {
   await act(() => router.navigate('/deleted'));

@@ -148,5 +148,5 @@ it('lists earlier picks beside the cover in a wide window', async () => {
 
   await renderApp({ records: [pick, latest], draws, window: TABLET_WINDOW });
 
-  expect(screen.getByRole('button', { name: new RegExp(PICK_NAME) })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Slow Tide, Harbour Lights/ })).toBeOnTheScreen();
 });

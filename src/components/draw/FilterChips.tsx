@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { DrawFilters } from '@/domain/filters';
 import { useFeedback, useStores } from '@/stores/hooks';
-import { SCREEN_MARGIN, space } from '@/theme/layout';
 
 import { FilterSheet } from './FilterSheet';
 import { useDrawFilters } from './useDrawPool';
@@ -66,12 +64,7 @@ export function FilterChips(): ReactElement {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.row}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipRow>
         <Chip
           role="button"
           icon="filters"
@@ -92,13 +85,8 @@ export function FilterChips(): ReactElement {
         {unusedFilterLabels.map((label) => (
           <Chip key={label} role="button" label={label} onPress={() => setIsSheetOpen(true)} />
         ))}
-      </ScrollView>
+      </ChipRow>
       <FilterSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: SCREEN_MARGIN },
-});

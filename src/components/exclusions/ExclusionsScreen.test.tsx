@@ -19,7 +19,9 @@ it('lists an excluded record with its last day', async () => {
   await renderExclusions();
 
   expect(screen.getByText('1 record set aside')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Embers .+, Until 11 Jan 2027$/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Embers, Cinder Choir, Until 11 Jan 2027' }),
+  ).toBeOnTheScreen();
 });
 
 it('clears an exclusion', async () => {

@@ -1,8 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Chip, ChipGroup, ChipRow } from '@/components/ui/Chip';
 import { useIsCrowded } from '@/components/ui/fontScale';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFeedback, useFormats, useNow } from '@/stores/hooks';
@@ -10,20 +10,6 @@ import { SCREEN_MARGIN, space } from '@/theme/layout';
 
 import { DateRangeFields } from './DateRangeFields';
 import { getFilterRange, RECENT_DAY_COUNT, type HistoryFilter } from './historyFilter';
-
-/** One line, because wrapped chips would cover the timeline at a large text size. */
-function ScrollingChipRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
 
 interface HistoryFilterChipsProps {
   filter: HistoryFilter;
@@ -36,7 +22,9 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
   const { playHaptic } = useFeedback();
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const ChipLayout = useIsCrowded() ? ScrollingChipRow : ChipGroup;
+  // Wrapped chips would cover the timeline in a crowded window.
+  const isCrowded = useIsCrowded();
+  const ChipLayout = isCrowded ? ChipRow : ChipGroup;
   const customRange = typeof filter === 'object' ? filter : null;
 
   function selectFilter(selected: HistoryFilter): void {
@@ -47,7 +35,11 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('history.chooseDates')} style={styles.chips}>
+      <View
+        role="radiogroup"
+        aria-label={t('history.chooseDates')}
+        style={[styles.chips, !isCrowded && styles.inset]}
+      >
         <ChipLayout>
           <Chip
             role="radio"
@@ -92,7 +84,6 @@ export function HistoryFilterChips({ filter, onChange }: HistoryFilterChipsProps
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -SCREEN_MARGIN },
-  rowContent: { gap: space.sm, paddingHorizontal: SCREEN_MARGIN },
-  chips: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: space.sm },
+  chips: { paddingBottom: space.sm },
+  inset: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -1,7 +1,7 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, radius, space } from '@/theme/layout';
+import { MIN_TARGET_SIZE, radius, SCREEN_MARGIN, space } from '@/theme/layout';
 import { useTheme } from '@/theme/useTheme';
 
 import { AppText } from './AppText';
@@ -50,6 +50,20 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.group}>{children}</View>;
 }
 
+/** Lays chips out in one scrolling row that spans the screen. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -64,4 +78,6 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  row: { flexGrow: 0, flexShrink: 0 },
+  rowContent: { gap: space.sm, paddingHorizontal: SCREEN_MARGIN },
 });
