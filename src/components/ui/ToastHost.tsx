@@ -1,5 +1,6 @@
+import { usePathname } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -14,6 +15,8 @@ import { Icon } from './Icon';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 88;
+/** Draw also has its buttons and a line of status at the bottom. */
+const DRAW_CONTROLS_CLEARANCE = 164;
 /** A toast cannot scroll, so its longest message must fit the smallest phone. */
 const MAX_TEXT_SCALE = 1.5;
 
@@ -22,6 +25,7 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const toast = useStore(useStores().feedback, (state) => state.toast);
   const { dismissToast } = useFeedback();
+  const clearance = usePathname() === '/' ? DRAW_CONTROLS_CLEARANCE : TAB_BAR_CLEARANCE;
 
   useEffect(() => {
     if (!toast) return;
@@ -33,17 +37,15 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, isError, action } = toast;
   return (
-    <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+    <View style={[styles.host, { bottom: insets.bottom + clearance }]}>
       <View role="status" style={styles.toast}>
         <Icon name={isError ? 'error' : 'checkCircle'} color={isError ? 'error' : 'success'} />
-        <AppText
-          variant="secondary"
-          numberOfLines={6}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={styles.message}
-        >
-          {message}
-        </AppText>
+        {/* A tap uncovers the control underneath. A screen reader reaches that control anyway. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={dismissToast} style={styles.message}>
+          <AppText variant="secondary" numberOfLines={6} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {message}
+          </AppText>
+        </Pressable>
         {action && (
           <Button
             variant="text"
