@@ -134,3 +134,18 @@ it('sends no request for an invalid barcode in a link', async () => {
   expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('');
   expect(services.primarySource.lookup).not.toHaveBeenCalled();
 });
+
+it('returns to the same tab from a saved record that was opened over the scanner', async () => {
+  const { getPathname } = await renderScanner(createLookupFakes(), { url: '/wishlist' });
+  await press('Add to Wishlist');
+  await press('Type it in');
+  await typeText('Artist', 'Basalt');
+  await typeText('Title', 'Low Orbit');
+  await press('Save');
+  await press('Add to Wishlist');
+
+  await press('Open');
+  await press('Back');
+
+  expect(getPathname()).toBe('/wishlist');
+});

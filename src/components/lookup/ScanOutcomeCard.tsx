@@ -17,7 +17,7 @@ import { useFeedback, useStores } from '@/stores/hooks';
 import type { ScanOutcome } from '@/stores/scanStore';
 import { space } from '@/theme/layout';
 
-import { openRecord, openRecordForm, returnToTabs } from './addRoutes';
+import { openRecord, openRecordForm } from './addRoutes';
 
 const STATUS_STYLES = {
   added: { icon: 'check', color: 'success' },
@@ -76,10 +76,7 @@ export function ScanOutcomeCard({ outcome, record, kind }: ScanOutcomeCardProps)
     <View style={styles.card}>
       <Touchable
         aria-label={createAccessibleName([statusText, getRecordTitle(record), facts])}
-        onPress={() => {
-          returnToTabs();
-          openRecord(record.id);
-        }}
+        onPress={() => openRecord(record.id)}
         style={styles.row}
       >
         <CoverImage record={record} size={ROW_COVER_SIZE} />

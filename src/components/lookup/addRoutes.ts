@@ -47,6 +47,8 @@ export function returnToTabs(): void {
   else router.replace('/crate');
 }
 
+/** A record pushed over the scanner would get a second tab navigator, so that closes first. */
 export function openRecord(recordId: string): void {
+  if (router.canDismiss()) router.dismissAll();
   router.push(`/record/${recordId}`);
 }
