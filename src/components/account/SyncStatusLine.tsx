@@ -12,7 +12,7 @@ import { MIN_TARGET_SIZE, space } from '@/theme/layout';
 
 import { useSyncSummary } from './useSyncSummary';
 
-/** The foot of the sidebar, which opens Settings. `isCompact` puts the icon above the text. */
+/** The foot of the sidebar. `isCompact` puts the icon above the text. */
 export function SyncStatusLine({
   isCompact = false,
 }: {
@@ -32,7 +32,9 @@ export function SyncStatusLine({
   return (
     <Touchable
       aria-label={title}
-      onPress={() => router.navigate('/settings')}
+      onPress={() =>
+        status === 'signedIn' ? router.dismissTo('/settings') : router.push('/sign-in')
+      }
       style={[styles.line, !isCompact && styles.row]}
     >
       <Icon name={icon} size={18} color={color === 'error' ? color : 'textSecondary'} />

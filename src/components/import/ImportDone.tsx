@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { VinylRecord } from '@/domain/record';
-import { useFeedback } from '@/stores/hooks';
+import { useFeedback, useStores } from '@/stores/hooks';
 
 import { CoverFan } from './CoverFan';
 import { ImportStatus } from './ImportStatus';
@@ -18,9 +18,15 @@ interface ImportDoneProps {
 
 export function ImportDone({ fileName, records, onUndo }: ImportDoneProps): ReactElement {
   const { t } = useTranslation();
+  const { fillIn } = useStores();
   const { showToast } = useFeedback();
   const canFillIn = records.some(({ coverUrl, genres }) => !coverUrl || genres.length === 0);
   const listPath = records.some(({ kind }) => kind === 'crate') ? '/crate' : '/wishlist';
+
+  function startFillIn(): void {
+    fillIn.startQueue();
+    router.replace('/fill-in');
+  }
 
   async function undoImport(): Promise<void> {
     if (await onUndo()) showToast({ message: t('import.undone') });
@@ -34,9 +40,7 @@ export function ImportDone({ fileName, records, onUndo }: ImportDoneProps): Reac
       message={canFillIn ? t('import.doneBody') : undefined}
       actions={
         <>
-          {canFillIn && (
-            <Button label={t('fillIn.title')} onPress={() => router.replace('/fill-in')} />
-          )}
+          {canFillIn && <Button label={t('fillIn.title')} onPress={startFillIn} />}
           <Button
             label={t('import.showRecords')}
             variant={canFillIn ? 'secondary' : 'primary'}

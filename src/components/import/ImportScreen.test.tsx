@@ -73,13 +73,14 @@ it('adds the records to the chosen list and opens it', async () => {
   expect(getPathname()).toBe('/wishlist');
 });
 
-it('offers to fill in covers and genres afterwards', async () => {
+it('starts to fill in covers and genres with one tap afterwards', async () => {
   const { getPathname } = await openFile(MIXED_FILE);
 
   await press('Add 2 records');
   await press('Fill in covers and genres');
 
   expect(getPathname()).toBe('/fill-in');
+  expect(screen.getByText(/^\d of 2$/)).toBeOnTheScreen();
 });
 
 it('undoes only the records that it added', async () => {

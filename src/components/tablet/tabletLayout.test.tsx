@@ -43,6 +43,14 @@ describe('the sidebar', () => {
     expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(name);
   });
 
+  it('opens the sign-in form from its sync status while signed out', async () => {
+    const { getPathname } = await renderTablet();
+
+    await press('Sign in to sync');
+
+    expect(getPathname()).toBe('/sign-in');
+  });
+
   it('returns to the same crate after other sections', async () => {
     await renderTablet();
     await press('Embers, Cinder Choir');
