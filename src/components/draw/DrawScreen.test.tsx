@@ -150,3 +150,13 @@ it('lists earlier picks beside the cover in a wide window', async () => {
 
   expect(screen.getByRole('button', { name: /^Slow Tide, Harbour Lights/ })).toBeOnTheScreen();
 });
+
+it('leads to the crate instead of asking for a first record when it holds only drafts', async () => {
+  const draft = buildRecord({ artist: '', title: '', barcode: '96385074' });
+  const { getPathname } = await renderApp({ records: [draft] });
+  expect(screen.getByRole('heading', { name: 'Needs details' })).toBeOnTheScreen();
+
+  await press('Go to Crate');
+
+  expect(getPathname()).toBe('/crate');
+});

@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GoToCrateButton } from '@/components/record/GoToCrateButton';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/icons';
 import type { EmptyPoolReason } from '@/domain/eligibility';
-import { useStores } from '@/stores/hooks';
+import { isDraft } from '@/domain/record';
+import { useCollection, useStores } from '@/stores/hooks';
 
 export const NO_PICK_ICONS: Record<EmptyPoolReason | 'ready', IconName> = {
   ready: 'draw',
@@ -44,6 +46,19 @@ interface NoPickMessageProps {
 export function NoPickMessage({ state, isCompact }: NoPickMessageProps): ReactElement {
   const { t } = useTranslation();
   const size = isCompact ? 'compact' : 'regular';
+  const hasOnlyDrafts = useCollection(
+    ({ records }) =>
+      state === 'emptyCrate' &&
+      records.some((record) => record.kind === 'crate' && isDraft(record)),
+  );
+
+  if (hasOnlyDrafts) {
+    return (
+      <StateMessage title={t('record.badges.draft')} message={t('lookup.draftBody')}>
+        <GoToCrateButton />
+      </StateMessage>
+    );
+  }
   return (
     <StateMessage title={t(`draw.${state}Title`)} message={t(`draw.${state}Body`)}>
       {state !== 'ready' && (
