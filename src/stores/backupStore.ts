@@ -71,7 +71,8 @@ export function createBackupStore(context: StoreContext & SyncStores): StoreApi<
           pendingBackup = await load();
           if (!pendingBackup) return;
           const { exportedAt } = pendingBackup;
-          const preview = { exportedAt, summary: summarizeBackup(pendingBackup), isRollback };
+          const summary = summarizeBackup(pendingBackup, services.clock().toISOString());
+          const preview = { exportedAt, summary, isRollback };
           set({ prompt: { preview, error: null }, isPromptOpen: true });
         } catch (error) {
           showFailure(null, error);

@@ -150,6 +150,14 @@ describe('while signed in', () => {
     expect(screen.getByText('Every device will change')).toBeOnTheScreen();
   });
 
+  it('says that later plays stay', async () => {
+    await renderSignedIn();
+
+    await press('Choose a backup file');
+
+    expect(screen.getByText(/Plays since the backup are kept/)).toBeOnTheScreen();
+  });
+
   it('deletes the records that the backup lacks, so that other devices follow', async () => {
     const { getSnapshot } = await renderSignedIn();
     await press('Choose a backup file');

@@ -1,4 +1,7 @@
 import { createRecordIndex, type CollectionSnapshot, type RecordIndex } from '@/domain/collection';
+import { listRestorableRecords } from '@/domain/deletion';
+import { getHistoryTotals } from '@/domain/history';
+import type { Timestamp } from '@/domain/time';
 
 import type { Backup, BackupRows } from './Backup';
 
@@ -7,7 +10,7 @@ export interface BackupSummary {
   crateCount: number;
   wishlistCount: number;
   deletedCount: number;
-  /** Draws that are not undone. */
+  /** As in History: draws that are not undone, of records that are not deleted. */
   drawCount: number;
   coverCount: number;
 }
@@ -24,34 +27,38 @@ export function getCoverHashes(index: RecordIndex, availableHashes: ReadonlySet<
 
 function createSummary(
   index: RecordIndex,
-  drawCount: number,
+  drawCounts: ReadonlyMap<string, { drawCount: number }>,
   availableHashes: ReadonlySet<string>,
+  now: Timestamp,
 ): BackupSummary {
   const crateCount = index.records.filter((record) => record.kind === 'crate').length;
   return {
     crateCount,
     wishlistCount: index.records.length - crateCount,
-    deletedCount: index.deletedRecords.length,
-    drawCount,
+    deletedCount: listRestorableRecords(index.deletedRecords, now).length,
+    drawCount: getHistoryTotals(index, drawCounts).playCount,
     coverCount: getCoverHashes(index, availableHashes).length,
   };
 }
 
-export function summarizeBackup(backup: Backup): BackupSummary {
+export function summarizeBackup(backup: Backup, now: Timestamp): BackupSummary {
+  const drawCounts = new Map<string, { drawCount: number }>();
+  for (const { recordId, undone } of backup.draws) {
+    if (!undone)
+      drawCounts.set(recordId, { drawCount: (drawCounts.get(recordId)?.drawCount ?? 0) + 1 });
+  }
   return createSummary(
     indexBackupRows(backup),
-    backup.draws.filter((draw) => !draw.undone).length,
+    drawCounts,
     new Set(backup.covers.map(({ hash }) => hash)),
+    now,
   );
 }
 
 export function summarizeCollection(
   snapshot: CollectionSnapshot,
   storedHashes: ReadonlySet<string>,
+  now: Timestamp,
 ): BackupSummary {
-  const drawCount = [...snapshot.drawTotals.values()].reduce(
-    (sum, total) => sum + total.drawCount,
-    0,
-  );
-  return createSummary(snapshot, drawCount, storedHashes);
+  return createSummary(snapshot, snapshot.drawTotals, storedHashes, now);
 }

@@ -123,7 +123,8 @@ describe('on a new install', () => {
     const backup = await restoreText(context, readFileSync('test/fixtures/backup-v1.json', 'utf8'));
 
     const snapshot = context.collection.store.getState();
-    const summary = summarizeCollection(snapshot, context.covers.store.getState().hashes);
+    const { hashes } = context.covers.store.getState();
+    const summary = summarizeCollection(snapshot, hashes, backup.exportedAt);
     const kept = snapshot.records.find((record) => record.title === 'Slow Tide')!;
     expect(summary).toEqual({
       crateCount: 3,
@@ -132,7 +133,7 @@ describe('on a new install', () => {
       drawCount: 2,
       coverCount: 1,
     });
-    expect(summarizeBackup(backup)).toEqual(summary);
+    expect(summarizeBackup(backup, backup.exportedAt)).toEqual(summary);
     expect(getPlayCount(snapshot, kept)).toBe(6);
   });
 });
