@@ -12,6 +12,8 @@ export interface SyncedTable<Row> {
   selectRowsById(sql: Sql, ids: readonly string[]): Promise<Row[]>;
   /** Inserts `rows`, replacing any stored row with the same id. */
   upsertRows(sql: Sql, rows: readonly Row[], origin: RowOrigin): Promise<void>;
+  /** Makes `rows` the whole table, as local rows. Call it inside a transaction. */
+  replaceAllRows(sql: Sql, rows: readonly Row[]): Promise<void>;
   deleteRowsById(sql: Sql, ids: readonly string[]): Promise<void>;
   deleteAllRows(sql: Sql): Promise<void>;
 }
@@ -20,6 +22,8 @@ export interface SyncedTable<Row> {
 export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
 const UPSERT_BATCH_SIZE = 1000;
+/** SQLite journals each page that a statement changes, so every batch copies the primary key. */
+const REPLACE_BATCH_SIZE = 10_000;
 
 function getColumnName(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -28,6 +32,26 @@ function getColumnName(field: string): string {
 function createJsonExpression(column: string, type: ColumnType): string {
   if (type === 'boolean') return `json(iif(${column}, 'true', 'false'))`;
   return type === 'json' ? `json(${column})` : column;
+}
+
+/**
+ * Building an index once is faster than inserting each row into it at a random position. If `task`
+ * fails, the rollback of the enclosing transaction restores the indexes.
+ */
+async function runWithoutIndexes(
+  sql: Sql,
+  tableName: string,
+  task: () => Promise<void>,
+): Promise<void> {
+  // The primary key's index has no statement, and stays.
+  const indexes = await sql.getAllAsync<{ name: string; statement: string }>(
+    `SELECT name, sql AS statement FROM sqlite_master
+     WHERE type = 'index' AND tbl_name = ? AND sql IS NOT NULL`,
+    [tableName],
+  );
+  for (const { name } of indexes) await sql.execAsync(`DROP INDEX ${name}`);
+  await task();
+  for (const { statement } of indexes) await sql.execAsync(statement);
 }
 
 /**
@@ -65,22 +89,37 @@ export function defineSyncedTable<Row extends { id: string }>(
     return JSON.parse(result?.json ?? '[]') as Row[];
   }
 
+  async function upsertRows(
+    sql: Sql,
+    rows: readonly Row[],
+    origin: RowOrigin,
+    batchSize = UPSERT_BATCH_SIZE,
+  ): Promise<void> {
+    for (let start = 0; start < rows.length; start += batchSize) {
+      const batch = rows
+        .slice(start, start + batchSize)
+        .map((row) => columns.map(({ field }) => row[field as keyof Row]));
+      await sql.runAsync(upsertStatement, [JSON.stringify(batch), Number(origin === 'local')]);
+    }
+  }
+
+  function deleteAllRows(sql: Sql): Promise<void> {
+    return sql.execAsync(`DELETE FROM ${name}`);
+  }
+
   return {
     name,
     selectRows,
     selectRowsById: (sql, ids) =>
       selectRows(sql, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]),
-    async upsertRows(sql, rows, origin) {
-      for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
-        const batch = rows
-          .slice(start, start + UPSERT_BATCH_SIZE)
-          .map((row) => columns.map(({ field }) => row[field as keyof Row]));
-        await sql.runAsync(upsertStatement, [JSON.stringify(batch), Number(origin === 'local')]);
-      }
+    upsertRows,
+    async replaceAllRows(sql, rows) {
+      await deleteAllRows(sql);
+      await runWithoutIndexes(sql, name, () => upsertRows(sql, rows, 'local', REPLACE_BATCH_SIZE));
     },
     async deleteRowsById(sql, ids) {
       await sql.runAsync(`DELETE FROM ${name} WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]);
     },
-    deleteAllRows: (sql) => sql.execAsync(`DELETE FROM ${name}`),
+    deleteAllRows,
   };
 }

@@ -1,4 +1,5 @@
 import { toByteArray } from 'base64-js';
+import { z } from 'zod';
 
 import type { FileServices } from '../files/FileServices';
 import { BACKUP_VERSION, BackupError, type Backup, type BackupCover } from './Backup';
@@ -102,7 +103,7 @@ export async function parseBackup(hasher: Hasher, source: ByteSource): Promise<B
   const document = decodeOrReject(() => JSON.parse(json) as object);
   if (!('draws' in document)) throw new BackupError('notBackup', 'member "draws" is missing');
 
-  const backup = decodeOrReject(() => backupSchema.parse(document));
+  const backup = decodeOrReject(() => z.compile(backupSchema).parse(document));
   // A JSON tool that reformats the file leaves the covers inside the document.
   for (const cover of backup.covers) {
     await assertCoverHash(hasher, cover);

@@ -18,12 +18,9 @@ export type BackupRowWriter = (
 
 /** Replaces every stored row and keeps the timestamps of `rows`. */
 async function replaceRows(sql: Sql, rows: BackupRows): Promise<void> {
-  await recordsTable.deleteAllRows(sql);
-  await drawsTable.deleteAllRows(sql);
-  await duplicateGroupsTable.deleteAllRows(sql);
-  await recordsTable.upsertRows(sql, rows.records, 'local');
-  await drawsTable.upsertRows(sql, rows.draws, 'local');
-  await duplicateGroupsTable.upsertRows(sql, rows.duplicateGroups, 'local');
+  await recordsTable.replaceAllRows(sql, rows.records);
+  await drawsTable.replaceAllRows(sql, rows.draws);
+  await duplicateGroupsTable.replaceAllRows(sql, rows.duplicateGroups);
   // The pull cursor described the replaced rows.
   await updateSyncState(sql, { ...(await selectSyncState(sql)), lastPulledAt: null });
 }
