@@ -44,7 +44,7 @@ const MISSING_IN_HERMES = [
 ].map((api) => ({ ...api, message: "Hermes, the phone's JavaScript engine, lacks it." }));
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'ios', 'android', 'server', '**/.expo', '**/*.generated.ts']),
+  globalIgnores(['build', 'dev/dist', 'ios', 'android', 'server', '**/.expo', '**/*.generated.ts']),
   expoConfig,
   {
     rules: {

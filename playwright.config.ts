@@ -34,7 +34,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run export:preview && sirv build/preview --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+        command: `npm run export:preview && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
         port: PREVIEW_PORT,
         timeout: 600_000,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
