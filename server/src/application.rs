@@ -5,8 +5,8 @@ use std::time::Duration;
 
 use actix_web::{HttpServer, web};
 use anyhow::Context;
-use sqlx::PgPool;
 use sqlx::postgres::PgPoolOptions;
+use sqlx::{Connection, PgPool};
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
@@ -77,6 +77,11 @@ async fn open_database(settings: &Settings) -> anyhow::Result<PgPool> {
     let pool = PgPoolOptions::new()
         .max_connections(settings.database_pool_size.get())
         .acquire_timeout(DATABASE_ACQUIRE_TIMEOUT)
+        .after_release(|connection, _| {
+            // A connection would otherwise keep a buffer as large as its largest push or file.
+            connection.shrink_buffers();
+            Box::pin(async { Ok(true) })
+        })
         .connect_with(settings.database.clone().options(session_options))
         .await
         .context("cannot connect to DATABASE_URL")?;

@@ -6,7 +6,6 @@ use actix_web::http::ConnectionType;
 use actix_web::http::header::ContentLength;
 use actix_web::middleware::Next;
 use actix_web::{Error, HttpMessage, web};
-use tracing::Instrument;
 use uuid::Uuid;
 
 use super::ApiError;
@@ -26,7 +25,8 @@ pub async fn log_request(
         route = request.match_pattern(),
     );
     let started_at = Instant::now();
-    let response = next.call(request).instrument(span.clone()).await?;
+    // The handler runs outside `span`, because SQLx enters the current span again for every row.
+    let response = next.call(request).await?;
 
     let status = response.status().as_u16();
     let duration_ms = started_at.elapsed().as_millis() as u64;

@@ -1,4 +1,6 @@
-use actix_web::{get, web};
+use actix_web::http::header::ContentType;
+use actix_web::{HttpResponse, get, web};
+use anyhow::Context;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use utoipa::{IntoParams, ToSchema};
@@ -51,12 +53,17 @@ pub async fn pull_changes(
     state: web::Data<AppState>,
     session: Session,
     query: web::Query<PullQuery>,
-) -> Result<web::Json<PullPage>, ApiError> {
+) -> Result<HttpResponse, ApiError> {
     let since = query.since.unwrap_or(Timestamp::EPOCH);
     let mut snapshot = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
     // Dropping the read-only transaction ends it without a round trip before the response.
     let page = read_page(&mut snapshot, session.user_id, since).await?;
-    Ok(web::Json(page))
+    let mut body = serde_json::to_vec(&page).context("cannot serialise the page")?;
+    // Actix copies a body that has spare capacity, and writes any other straight to the socket.
+    body.shrink_to_fit();
+    Ok(HttpResponse::Ok()
+        .content_type(ContentType::json())
+        .body(body))
 }
 
 async fn read_page(
