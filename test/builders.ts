@@ -1,4 +1,5 @@
 import type { Draw } from '@/domain/draw';
+import type { DuplicateGroup } from '@/domain/duplicateGroup';
 import { NO_FILTERS } from '@/domain/filters';
 import { createRecord, type VinylRecord } from '@/domain/record';
 
@@ -35,4 +36,10 @@ export function buildDraw(record: VinylRecord, fields: Partial<Draw> = {}): Draw
     device: 'phone',
     ...fields,
   };
+}
+
+/** A stored merge of `records`. It keeps the one that was built first. */
+export function buildMerge(records: readonly VinylRecord[]): DuplicateGroup {
+  const recordIds = records.map((record) => record.id);
+  return { id: recordIds.join(), recordIds, status: 'merged', resolvedAt: TEST_NOW.toISOString() };
 }

@@ -105,7 +105,10 @@ export function createSample({ recordCount, drawCount, seed = 7 }: SampleSize, n
   const random = createSeededRandom(seed);
   const records: VinylRecord[] = [];
   for (let index = 0; index < recordCount; index += 1) {
-    const fields = { ...createDetails(index, random), ...createStatus(index, records[index - 1], now) };
+    const fields = {
+      ...createDetails(index, random),
+      ...createStatus(index, records[index - 1], now),
+    };
     const createdAt = new Date(now.getTime() - Math.floor((200 + random() * 700) * DAY_MS));
     records.push(createRecord(createSeededId(random), fields, createdAt));
   }

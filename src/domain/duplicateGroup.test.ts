@@ -1,5 +1,4 @@
-import { buildRecord } from '@test/builders';
-import { buildMerge } from '@test/buildMerge';
+import { buildMerge, buildRecord } from '@test/builders';
 
 import {
   compareMergePriority,

@@ -1,4 +1,5 @@
 import { getCurrentRecord } from '@/domain/collection';
+import { getCoverUri } from '@/services/covers/CoverLibrary';
 import { encodeMessage, type Envelope, type WatchState } from '@/services/watch/contract';
 import { createWatchContent, type WatchContent } from '@/services/watch/createWatchContent';
 import { performRequest } from '@/services/watch/performRequest';
@@ -8,10 +9,7 @@ import type { StoreContext } from './StoreContext';
 
 function getCurrentCoverUri({ collection, covers }: StoreContext): string | null {
   const record = getCurrentRecord(collection.store.getState());
-  if (!record) return null;
-  const hash = record.customCoverHash;
-  const isCustom = hash !== null && covers.store.getState().hashes.has(hash);
-  return isCustom ? covers.getUri(hash) : record.coverUrl;
+  return record && getCoverUri(covers, record);
 }
 
 /** Answers the watch's requests and keeps its state current, with or without a screen. */

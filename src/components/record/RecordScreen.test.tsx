@@ -1,5 +1,4 @@
-import { buildMerge } from '@test/buildMerge';
-import { buildDraw, buildRecord } from '@test/builders';
+import { buildMerge, buildDraw, buildRecord } from '@test/builders';
 import type { StoredRows } from '@test/collection';
 import { TEST_NOW } from '@test/fakes/clock';
 import { advanceTime, press, renderApp } from '@test/renderApp';

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { VinylRecord } from '@/domain/record';
+import { getCoverUri } from '@/services/covers/CoverLibrary';
 import { useStores } from '@/stores/hooks';
 import { radius } from '@/theme/layout';
 
@@ -17,14 +18,9 @@ export type CoverRecord = Pick<
   'id' | 'artist' | 'title' | 'coverUrl' | 'customCoverHash'
 >;
 
-/** The custom cover once its file is on this device, else the fetched cover, else null. */
-export function useCoverUri({ customCoverHash, coverUrl }: CoverRecord): string | null {
+export function useCoverUri(record: CoverRecord): string | null {
   const { covers } = useStores();
-  return useStore(covers.store, ({ hashes }) =>
-    customCoverHash !== null && hashes.has(customCoverHash)
-      ? covers.getUri(customCoverHash)
-      : coverUrl,
-  );
+  return useStore(covers.store, () => getCoverUri(covers, record));
 }
 
 /** Decorative. The placeholder lies underneath, so it shows while the image loads or if it fails. */

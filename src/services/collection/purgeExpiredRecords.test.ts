@@ -1,5 +1,4 @@
-import { buildMerge } from '@test/buildMerge';
-import { buildDraw, buildRecord } from '@test/builders';
+import { buildMerge, buildDraw, buildRecord } from '@test/builders';
 import { createTestCollection, type StoredRows } from '@test/collection';
 import { DAY_MS, TEST_NOW } from '@test/fakes/clock';
 

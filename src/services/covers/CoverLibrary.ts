@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { VinylRecord } from '@/domain/record';
+
 /** The device's files of custom covers, each named by the SHA-256 of its bytes. */
 export interface CoverStorage {
   listHashes(): Promise<string[]>;
@@ -14,6 +16,14 @@ export interface CoverStorage {
 /** A `CoverStorage` that also publishes which covers it holds, so a late download shows at once. */
 export interface CoverLibrary extends Omit<CoverStorage, 'listHashes'> {
   store: StoreApi<{ hashes: ReadonlySet<string> }>;
+}
+
+/** The custom cover once its file is on this device, else the fetched cover, else null. */
+export function getCoverUri(
+  covers: CoverLibrary,
+  { customCoverHash: hash, coverUrl }: Pick<VinylRecord, 'customCoverHash' | 'coverUrl'>,
+): string | null {
+  return hash !== null && covers.store.getState().hashes.has(hash) ? covers.getUri(hash) : coverUrl;
 }
 
 export async function loadCoverLibrary(storage: CoverStorage): Promise<CoverLibrary> {
