@@ -13,3 +13,7 @@ it.each([
 it('keeps the numbering system of a locale with extensions', () => {
   expect(createFormats('ar', 'ar-AE-u-nu-arab').formatDate(DATE, 'monthAndYear')).toContain('٢٠٢٦');
 });
+
+it('writes a relative time with the same digits as other numbers', () => {
+  expect(createFormats('hi', 'hi-IN').formatTimeAgo(DATE, new Date(2026, 6, 1))).toMatch(/^4 /);
+});

@@ -1,5 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+import { convertDigitsToAscii } from '@/domain/digits';
+
 import { LANGUAGE_LOADERS } from './languageLoaders';
 import type { Language } from './languages';
 
@@ -51,7 +53,11 @@ export function createFormats(language: Language, locale: string): Formats {
     formatTimeAgo(date, now) {
       // A date from a device whose clock is ahead must not read "in 2 minutes".
       const pastTime = Math.min(new Date(date).getTime(), new Date(now).getTime() - 1000);
-      return formatDistanceStrict(pastTime, now, { addSuffix: true, locale: dateLocale });
+      const text = formatDistanceStrict(pastTime, now, { addSuffix: true, locale: dateLocale });
+      // date-fns has its own digits for each language, which can differ from the locale's.
+      return convertDigitsToAscii(text).replace(/\d+/, (digits) =>
+        numberFormat.format(Number(digits)),
+      );
     },
     formatNumber: (value) => numberFormat.format(value),
   };

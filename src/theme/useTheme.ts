@@ -7,6 +7,8 @@ export interface Theme {
   colors: Colors;
   isDark: boolean;
   isLatinScript: boolean;
+  /** False in Turkish, whose "i" the platforms' `textTransform` can turn into the wrong capital. */
+  canUppercase: boolean;
   isRightToLeft: boolean;
 }
 
@@ -14,6 +16,7 @@ export const ThemeContext = createContext<Theme>({
   colors: LIGHT_COLORS,
   isDark: false,
   isLatinScript: true,
+  canUppercase: true,
   isRightToLeft: false,
 });
 

@@ -26,6 +26,7 @@ export function AppearanceProvider({ base, children }: AppearanceProviderProps):
     colors,
     isDark,
     isLatinScript: LANGUAGES[language].script === 'latin',
+    canUppercase: language !== 'tr',
     isRightToLeft: base.services.localization.isRightToLeft,
   };
 

@@ -60,7 +60,9 @@ export function DrawScreen(): ReactElement {
               renderItem={(record) => <CoverBackdrop record={record} coverBottom={coverBottom} />}
             />
           )}
-          <ScreenHeader title={t('tabs.draw')}>{hasRecords && <ModeToggle />}</ScreenHeader>
+          <ScreenHeader title={t('tabs.draw')} isCompact={isCompact}>
+            {hasRecords && <ModeToggle />}
+          </ScreenHeader>
           {hasRecords && <FilterChips />}
           <DrawStage
             maxCoverSize={currentRecord ? MAX_PICK_COVER_SIZE : MAX_BLANK_COVER_SIZE}

@@ -32,7 +32,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors, isLatinScript } = useTheme();
+  const { colors, isLatinScript, canUppercase } = useTheme();
   const fontScale = Math.min(use(FontScaleContext), maxFontSizeMultiplier ?? Infinity);
   return (
     <Text
@@ -41,6 +41,7 @@ export function AppText({
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         getTextStyle(variant, isLatinScript),
+        !canUppercase && { textTransform: 'none' },
         // "start" follows the layout's direction, also for a Latin title in a Hebrew list.
         { color: colors[color], textAlign: isCentered ? 'center' : 'start' },
         style,

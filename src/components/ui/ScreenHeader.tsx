@@ -16,6 +16,8 @@ interface ScreenHeaderProps {
   subtitle?: string;
   /** Left out on the first screen of a tab, which has the large title. */
   leading?: 'back' | 'close';
+  /** Uses the small title on a tab's first screen too, to leave room for the controls. */
+  isCompact?: boolean;
   /** The controls beside the title. They wrap below it when the line is too short. */
   children?: ReactNode;
 }
@@ -24,10 +26,11 @@ export function ScreenHeader({
   title,
   subtitle,
   leading,
+  isCompact = false,
   children,
 }: ScreenHeaderProps): ReactElement {
   const maxScales = useIsCrowded() ? CROWDED_MAX_SCALES : undefined;
-  const titleVariant = leading ? 'sheetTitle' : 'pageTitle';
+  const titleVariant = leading || isCompact ? 'sheetTitle' : 'pageTitle';
 
   return (
     <View style={styles.header}>
