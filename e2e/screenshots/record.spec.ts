@@ -39,6 +39,7 @@ test('record in the crate', async ({ page }) => {
   await page.getByRole('button', { name: 'Until a date' }).click();
   await captureScreen(page, 'record-set-aside-date');
   await page.getByRole('button', { name: /^Set aside until/ }).click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureScreen(page, 'record-excluded');
   await page.getByRole('button', { name: 'Undo' }).click();
   await page.mouse.wheel(0, 2000);

@@ -19,7 +19,7 @@ test('settings', async ({ page }) => {
 });
 
 test('language', async ({ page }) => {
-  await openApp(page, '/language');
+  await openApp(page, '/language', { direction: 'ltr' });
   await captureScreen(page, 'settings-language');
   await page.getByRole('radio', { name: 'עברית' }).click();
   await captureScreen(page, 'settings-language-reload');

@@ -1,26 +1,27 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
+import { isolateText, RIGHT_TO_LEFT_MARK } from './bidirectional';
 import { LANGUAGE_LOADERS } from './languageLoaders';
 import { isRightToLeftLanguage, type Language } from './languages';
 
-const FIRST_STRONG_ISOLATE = '\u2068';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
-
 export function createI18n(): I18n {
   const i18n = createInstance();
+  const isRightToLeft = (): boolean => isRightToLeftLanguage(i18n.language as Language);
+
+  i18n.use({
+    type: 'postProcessor',
+    name: 'direction',
+    process: (text: string) => (isRightToLeft() ? `${RIGHT_TO_LEFT_MARK}${text}` : text),
+  });
   void i18n.init({
     resources: {},
     initAsync: false,
     // A test proves that every language has every key, so no second language is loaded.
     fallbackLng: false,
     load: 'currentOnly',
-    interpolation: {
-      // React needs no escaping. Isolating a value keeps a Latin title in order inside Hebrew.
-      escape: (value) =>
-        isRightToLeftLanguage(i18n.language as Language)
-          ? `${FIRST_STRONG_ISOLATE}${value}${POP_DIRECTIONAL_ISOLATE}`
-          : value,
-    },
+    // React needs no escaping, so the hook serves to isolate inserted values.
+    interpolation: { escape: (value) => (isRightToLeft() ? isolateText(value) : value) },
+    postProcess: 'direction',
   });
   return i18n;
 }

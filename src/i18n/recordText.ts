@@ -2,9 +2,14 @@ import type { TFunction } from 'i18next';
 
 import type { VinylRecord } from '@/domain/record';
 
+import { isolateText, RIGHT_TO_LEFT_MARK } from './bidirectional';
+
 /** Joins independent facts into one line, leaving out the missing ones. */
 export function joinFacts(facts: readonly (string | number | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
+  const texts = facts.filter(Boolean).map(String);
+  return texts.some((text) => text.startsWith(RIGHT_TO_LEFT_MARK))
+    ? `${RIGHT_TO_LEFT_MARK}${texts.map(isolateText).join(' · ')}`
+    : texts.join(' · ');
 }
 
 /** A draft has no title yet, so it goes by its barcode. */

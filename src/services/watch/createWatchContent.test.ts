@@ -62,12 +62,11 @@ it('sends the strings and the direction of the chosen language', async () => {
   const { stores, getPublishedState } = await startWithWatch();
 
   stores.settings.setState({ language: 'he' });
-  stores.i18n.addResource('he', 'translation', 'watch.next', 'הבא');
 
   expect(await getPublishedState()).toMatchObject({
     language: 'he',
     script: 'rightToLeft',
-    strings: { next: 'הבא' },
+    strings: { next: '\u200fהבא' },
   });
 });
 
