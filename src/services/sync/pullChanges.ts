@@ -29,11 +29,14 @@ async function filterNewRows<Row extends { id: string }>(
   return rows.filter(({ id }) => !skippedIds.has(id));
 }
 
-/** The rows and the cursor commit together, so an interrupted pull resumes with nothing missed. */
-function storePage(collection: Collection, page: PullPage): Promise<void> {
+/**
+ * The rows and the cursor commit together, so an interrupted pull resumes with nothing missed.
+ * Resolves to the records whose draws changed, which the snapshot does not show yet.
+ */
+function storePage(collection: Collection, page: PullPage): Promise<readonly string[]> {
   return collection.commit(async (sql, snapshot) => {
     const { records, draws, duplicateGroups: groups, purgedRecordIds, lastPulledAt } = page;
-    const change = await storeServerRows(sql, snapshot, {
+    const { drawnRecordIds = [], ...change } = await storeServerRows(sql, snapshot, {
       records: await filterNewRows(
         sql,
         recordsTable,
@@ -52,24 +55,36 @@ function storePage(collection: Collection, page: PullPage): Promise<void> {
       purgedRecordIds,
     });
     await updateSyncState(sql, { ...(await selectSyncState(sql)), lastPulledAt });
-    return { result: undefined, change };
+    return { result: drawnRecordIds, change };
   });
+}
+
+/** Once for a whole pull, or a first sync would recount plays and change the pick on every page. */
+function publishDraws(collection: Collection, drawnRecordIds: string[]): Promise<void> {
+  return collection.commit(async () => ({ result: undefined, change: { drawnRecordIds } }));
 }
 
 /** Stores every page after `since` and resolves to the ids of the tombstones in them. */
 export async function pullPages(context: SyncContext, since: Timestamp | null): Promise<string[]> {
   const purgedRecordIds: string[] = [];
+  const drawnRecordIds = new Set<string>();
   let cursor = since;
   let doneCount = 0;
-  for (;;) {
-    const page = await context.api.pullPage(cursor);
-    if (page.lastPulledAt !== cursor) await storePage(context.collection, page);
-    purgedRecordIds.push(...page.purgedRecordIds);
-    if (!page.hasMore) return purgedRecordIds;
+  try {
+    for (;;) {
+      const page = await context.api.pullPage(cursor);
+      if (page.lastPulledAt !== cursor) {
+        for (const id of await storePage(context.collection, page)) drawnRecordIds.add(id);
+      }
+      purgedRecordIds.push(...page.purgedRecordIds);
+      if (!page.hasMore) return purgedRecordIds;
 
-    cursor = page.lastPulledAt;
-    doneCount += page.records.length + page.draws.length + page.duplicateGroups.length;
-    context.reportProgress({ phase: 'pull', doneCount, totalCount: null });
+      cursor = page.lastPulledAt;
+      doneCount += page.records.length + page.draws.length + page.duplicateGroups.length;
+      context.reportProgress({ phase: 'pull', doneCount, totalCount: null });
+    }
+  } finally {
+    if (drawnRecordIds.size > 0) await publishDraws(context.collection, [...drawnRecordIds]);
   }
 }
 

@@ -220,6 +220,22 @@ describe('pull', () => {
     expect(deviceA.getSnapshot()).toBe(snapshot);
   });
 
+  it('changes the pick once for a pull of several pages', async () => {
+    backend.server.behavior.pageRowCount = 1;
+    for (let count = 0; count < 3; count += 1) {
+      await deviceA.draw();
+      await deviceA.sync();
+    }
+    const shownDrawIds = new Set();
+    deviceB.collection.store.subscribe(
+      ({ currentDraw }) => currentDraw && shownDrawIds.add(currentDraw.id),
+    );
+
+    await deviceB.sync();
+
+    expect([...shownDrawIds]).toEqual([deviceA.getSnapshot().currentDraw?.id]);
+  });
+
   it('resumes at the page whose commit was interrupted', async () => {
     backend.server.behavior.pageRowCount = 1;
     for (const title of ['Second', 'Third']) {
