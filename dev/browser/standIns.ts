@@ -50,7 +50,12 @@ export function createBrowserStandIns(): Partial<PlatformServices> {
   document.documentElement.dir = browserDirection;
   preserveCoveredScreenLayout();
   return {
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    async openDatabase() {
+      const database = await openDatabaseAsync(DATABASE_NAME);
+      // The browser has no shared memory for the write-ahead log, which then needs an exclusive lock.
+      await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+      return database;
+    },
     secureStorage: AsyncStorage,
     playHaptic: () => undefined,
     screenReader: { announce: () => undefined, focus: (element) => element.focus() },

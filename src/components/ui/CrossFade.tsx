@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -35,10 +35,12 @@ interface CrossFadeProps<Item> extends Timing {
 
 /** Fills its parent, and fades `item` in over the previous one when its id changes. */
 export function CrossFade<Item extends { id: string }>({
-  item,
+  item: latestItem,
   renderItem,
   ...timing
 }: CrossFadeProps<Item>): ReactElement {
+  // The new layer starts transparent, so the rest of the screen need not wait for it to render.
+  const item = useDeferredValue(latestItem);
   const isReducedMotion = useReducedMotion();
   const [layers, setLayers] = useState([{ key: 0, item }]);
   const topLayer = layers.at(-1);

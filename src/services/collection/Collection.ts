@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Database, Sql } from '@/database/Database';
+import type { Database, Durability, Sql } from '@/database/Database';
 import type { CollectionSnapshot } from '@/domain/collection';
 import type { RandomSource } from '@/domain/selection';
 import type { Clock } from '@/domain/time';
@@ -29,6 +29,7 @@ export interface Collection extends CollectionSources {
    */
   commit<Result>(
     task: (sql: Sql, snapshot: CollectionSnapshot) => Promise<Commit<Result>>,
+    durability?: Durability,
   ): Promise<Result>;
 }
 
@@ -46,7 +47,7 @@ export async function loadCollection(
     createId,
     database,
     store,
-    commit: (task) =>
+    commit: (task, durability) =>
       mutex.runExclusive(async () => {
         const committed = await database.transact(async (sql) => {
           const { result, change } = await task(sql, store.getState());
@@ -54,7 +55,7 @@ export async function loadCollection(
             ? readSnapshot(sql)
             : refreshSnapshot(sql, store.getState(), change));
           return { result, snapshot };
-        });
+        }, durability);
         store.setState(committed.snapshot, true);
         return committed.result;
       }),

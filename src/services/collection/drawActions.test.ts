@@ -7,7 +7,7 @@ import { getCurrentRecord, getLastPlayedAt, getPlayCount } from '@/domain/collec
 import { NO_FILTERS } from '@/domain/filters';
 
 import { drawRecord, undoDraw, type DrawRequest } from './drawActions';
-import { deleteRecord } from './recordActions';
+import { deleteRecord, setFavorite } from './recordActions';
 
 const request: DrawRequest = { mode: 'fair', filters: NO_FILTERS, device: 'phone' };
 
@@ -71,6 +71,19 @@ describe('drawRecord', () => {
     await drawRecord(collection, { ...request, drawId });
 
     expect(await drawsTable.selectRows(collection.connection)).toHaveLength(1);
+  });
+
+  it('leaves the next edit waiting for the disk', async () => {
+    const record = buildRecord();
+    const collection = await createTestCollection({ records: [record] });
+    await drawRecord(collection, request);
+
+    await setFavorite(collection, record.id, true);
+
+    const FULL = 2;
+    expect(await collection.connection.getFirstAsync('PRAGMA synchronous', [])).toEqual({
+      synchronous: FULL,
+    });
   });
 
   it('keeps the snapshot when the write fails', async () => {

@@ -1,3 +1,4 @@
+import type { Durability } from '@/database/Database';
 import { drawsTable } from '@/database/draws';
 import { getNextDrawPool, getPlayCount, type CollectionSnapshot } from '@/domain/collection';
 import {
@@ -12,6 +13,9 @@ import type { VinylRecord } from '@/domain/record';
 import { selectFairRecord, selectWeightedRecord, type RandomSource } from '@/domain/selection';
 
 import type { Collection } from './Collection';
+
+/** Waiting for the disk would be the slowest part of a tap. Every other write does wait. */
+const DRAW_DURABILITY: Durability = 'NORMAL';
 
 export interface DrawRequest {
   mode: DrawMode;
@@ -60,7 +64,7 @@ export function drawRecord(
     };
     await drawsTable.upsertRows(sql, [draw], 'local');
     return { result: draw, change: { drawnRecordIds: [draw.recordId] } };
-  });
+  }, DRAW_DURABILITY);
 }
 
 /**
@@ -76,5 +80,5 @@ export function undoDraw(collection: Collection, expectedDrawId?: string): Promi
     const undoneDraw = { ...draw, undone: true };
     await drawsTable.upsertRows(sql, [undoneDraw], 'local');
     return { result: undoneDraw, change: { drawnRecordIds: [draw.recordId] } };
-  });
+  }, DRAW_DURABILITY);
 }

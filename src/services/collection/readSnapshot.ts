@@ -11,7 +11,6 @@ import {
   createRecordIndex,
   type CollectionSnapshot,
   type DrawSummary,
-  type DrawTotal,
   type RecordIndex,
 } from '@/domain/collection';
 import { getMergedIds } from '@/domain/duplicateGroup';
@@ -38,11 +37,10 @@ function replaceEntries<Value>(
   return copy;
 }
 
-async function readDrawSummary(
+async function readLatestDraws(
   sql: Sql,
   index: RecordIndex,
-  drawTotals: ReadonlyMap<string, DrawTotal>,
-): Promise<DrawSummary> {
+): Promise<Omit<DrawSummary, 'drawTotals'>> {
   const recentDraws = await selectRecentDraws(sql);
   const currentDraw = recentDraws.find((draw) => !draw.undone) ?? (await selectCurrentDraw(sql));
   const priorDrawnAt =
@@ -52,7 +50,7 @@ async function readDrawSummary(
       getMergedIds(index.mergeIndex, currentDraw.recordId),
       currentDraw.id,
     ));
-  return { drawTotals, recentDraws, currentDraw, priorDrawnAt };
+  return { recentDraws, currentDraw, priorDrawnAt };
 }
 
 export async function readSnapshot(sql: Sql): Promise<CollectionSnapshot> {
@@ -61,7 +59,8 @@ export async function readSnapshot(sql: Sql): Promise<CollectionSnapshot> {
     new Map(records.map((record) => [record.id, record])),
     await duplicateGroupsTable.selectRows(sql),
   );
-  return { ...index, ...(await readDrawSummary(sql, index, new Map(await selectDrawTotals(sql)))) };
+  const drawTotals = new Map(await selectDrawTotals(sql));
+  return { ...index, drawTotals, ...(await readLatestDraws(sql, index)) };
 }
 
 /** Returns `snapshot` with the rows in `change` read again. All other parts keep their identity. */
@@ -83,9 +82,13 @@ export async function refreshSnapshot(
   }
 
   if (drawnRecordIds.length > 0 || hasGroupChanges) {
-    const entries = await selectDrawTotals(sql, drawnRecordIds);
-    const drawTotals = replaceEntries(snapshot.drawTotals, drawnRecordIds, entries);
-    refreshed = { ...refreshed, ...(await readDrawSummary(sql, refreshed, drawTotals)) };
+    const [drawTotals, latestDraws] = await Promise.all([
+      selectDrawTotals(sql, drawnRecordIds).then((entries) =>
+        replaceEntries(snapshot.drawTotals, drawnRecordIds, entries),
+      ),
+      readLatestDraws(sql, refreshed),
+    ]);
+    refreshed = { ...refreshed, drawTotals, ...latestDraws };
   }
 
   return refreshed;
