@@ -23,18 +23,8 @@ export const NO_FILTERS: DrawFilters = {
   favoritesOnly: false,
 };
 
-export function hasYearFilter(filters: DrawFilters): boolean {
+function hasYearFilter(filters: DrawFilters): boolean {
   return filters.yearFrom !== null || filters.yearTo !== null;
-}
-
-export function hasActiveFilters(filters: DrawFilters): boolean {
-  return (
-    hasYearFilter(filters) ||
-    filters.genres.length > 0 ||
-    filters.formats.length > 0 ||
-    filters.speeds.length > 0 ||
-    filters.favoritesOnly
-  );
 }
 
 function matchesYears(year: number | null, filters: DrawFilters): boolean {

@@ -4,7 +4,16 @@ import type { RecordChanges, VinylRecord } from '@/domain/record';
 import type { Timestamp } from '@/domain/time';
 import { getRecordTitle } from '@/i18n/recordText';
 import type translations from '@/i18n/locales/en.json';
-import { deleteRecord, restoreRecord, updateRecord } from '@/services/collection/recordActions';
+import type { Collection } from '@/services/collection/Collection';
+import {
+  clearExclusion,
+  deleteRecord,
+  excludeRecord,
+  moveRecordToCrate,
+  moveRecordToWishlist,
+  restoreRecord,
+  updateRecord,
+} from '@/services/collection/recordActions';
 import { useFeedback, useStores } from '@/stores/hooks';
 
 type ToastName = keyof (typeof translations)['recordActions']['toasts'];
@@ -34,14 +43,14 @@ export function useRecordActions(): RecordActions {
   }
 
   /** Undo resets `field` alone, so it keeps any other edit made while the toast is shown. */
-  function changeField<Field extends keyof RecordChanges>(
+  function changeField(
     record: VinylRecord,
-    field: Field,
-    value: VinylRecord[Field],
+    field: keyof RecordChanges,
     toast: ToastName,
+    write: (collection: Collection, recordId: string) => Promise<unknown>,
   ): Promise<boolean> {
     return attemptWrite(async () => {
-      await updateRecord(collection, record.id, { [field]: value });
+      await write(collection, record.id);
       offerUndo(toast, record, () =>
         updateRecord(collection, record.id, { [field]: record[field] }),
       );
@@ -59,10 +68,15 @@ export function useRecordActions(): RecordActions {
           updateRecord(collection, id, { favorite: !record.favorite }),
         );
       }),
-    exclude: (record, until) => changeField(record, 'excludedUntil', until, 'excluded'),
-    clearExclusion: (record) => changeField(record, 'excludedUntil', null, 'exclusionCleared'),
-    moveToCrate: (record) => changeField(record, 'kind', 'crate', 'movedToCrate'),
-    moveToWishlist: (record) => changeField(record, 'kind', 'wishlist', 'movedToWishlist'),
+    exclude: (record, until) =>
+      changeField(record, 'excludedUntil', 'excluded', () =>
+        excludeRecord(collection, record.id, until),
+      ),
+    clearExclusion: (record) =>
+      changeField(record, 'excludedUntil', 'exclusionCleared', clearExclusion),
+    moveToCrate: (record) => changeField(record, 'kind', 'movedToCrate', moveRecordToCrate),
+    moveToWishlist: (record) =>
+      changeField(record, 'kind', 'movedToWishlist', moveRecordToWishlist),
     deleteRecord: (record) =>
       attemptWrite(async () => {
         await deleteRecord(collection, record.id);

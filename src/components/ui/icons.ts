@@ -3,8 +3,6 @@ import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 /** The SF Symbol and the Material symbol for each icon. */
 export const ICONS = {
   add: ['plus', 'add'],
-  arrowDown: ['arrow.down', 'arrow_downward'],
-  arrowUp: ['arrow.up', 'arrow_upward'],
   back: ['chevron.backward', 'chevron_left'],
   backup: ['archivebox', 'archive'],
   barcode: ['barcode.viewfinder', 'barcode_scanner'],
